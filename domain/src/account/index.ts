@@ -1,0 +1,2 @@
+export * from './buildProfile';
+export * from './requests';

@@ -1,0 +1,5 @@
+export * from './dates';
+export * from './decimals';
+export * from './hundredths';
+export * from './names';
+export * from './seasons';
