@@ -1,0 +1,2 @@
+export { GRADES } from './elementDef';
+export { getTableSeason } from './elementTables';
