@@ -1,0 +1,2 @@
+export * from './drillProgress';
+export * from './suggestDrillCodes';

@@ -1,0 +1,4 @@
+export * from './access';
+export * from './requests';
+export * from './skaterSummary';
+export * from './transitions';

@@ -1,0 +1,7 @@
+export * from './compareScores';
+export * from './elementDetails';
+export * from './elementStatistics';
+export * from './listSeasons';
+export * from './markCounts';
+export * from './pointsBreakdown';
+export * from './scoreSeries';
