@@ -1,0 +1,3 @@
+export { createProfile } from './createProfile';
+export { deleteAccount } from './deleteAccount';
+export { updateProfile } from './updateProfile';

@@ -1,0 +1,2 @@
+export { inviteSkater, removeLink, respondToInvitation, withdrawInvitation } from './linkCallables';
+export { searchSkaters } from './searchSkaters';

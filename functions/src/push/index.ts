@@ -1,0 +1,2 @@
+export { sendAppUpdate } from './sendAppUpdate';
+export { sendPush } from './sendPush';

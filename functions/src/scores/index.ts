@@ -1,0 +1,2 @@
+export { deleteScore } from './deleteScore';
+export { saveScore } from './saveScore';
