@@ -1,0 +1,28 @@
+import type { CreateProfileRequest, Profile } from '@edgemark/domain';
+
+import type { AppThunk } from '../createAccountStore';
+import { runOnline } from '../sync/runOnline';
+import { profileReceived } from './accountSlice';
+
+export const PROFILE_KEY = 'cache/profile';
+
+export function cacheProfile(profile: Profile): AppThunk {
+  return (dispatch, _getState, session) =>
+    session.withStorage(async (storage) => {
+      await storage.writeRows([[PROFILE_KEY, profile]]);
+      dispatch(profileReceived(profile));
+    });
+}
+
+export function createProfile(request: CreateProfileRequest): AppThunk {
+  return async (dispatch, _getState, { services }) => {
+    await dispatch(cacheProfile(await services.users.createProfile(request)));
+  };
+}
+
+export function updateDisplayName(displayName: string): AppThunk {
+  return async (dispatch) => {
+    const profile = await dispatch(runOnline(({ users }) => users.updateProfile({ displayName })));
+    await dispatch(cacheProfile(profile));
+  };
+}

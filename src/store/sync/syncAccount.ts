@@ -1,0 +1,52 @@
+import { isConnectionError } from '../../lib/errors';
+import { getRetryDelayMs } from '../../lib/sync/backoff';
+import { selectProfile } from '../account/accountSelectors';
+import { profileNotFound } from '../account/accountSlice';
+import { cacheProfile } from '../account/profile';
+import type { AppThunk } from '../createAccountStore';
+import { refreshLinks } from '../links/linkSync';
+import { pullLog } from '../logs/pullLog';
+import { flushWriteQueue } from './flushWriteQueue';
+import { syncFailed, syncSucceeded } from './syncSlice';
+
+function refreshProfile(): AppThunk {
+  return (dispatch, _getState, session) =>
+    // The queue's lock keeps this read from overwriting a setting that is uploaded while it is in flight.
+    session.runExclusive('queue', async () => {
+      const profile = await session.services.users.fetchProfile(session.user.id);
+      if (profile) await dispatch(cacheProfile(profile));
+      else dispatch(profileNotFound());
+    });
+}
+
+/** Runs `task` and never rejects: a failure is recorded and schedules `syncAccount` with backoff. */
+export function runSyncTask(task: AppThunk): AppThunk {
+  return async (dispatch, getState, session) => {
+    if (session.isClosed() || !getState().sync.isConnected) return;
+    try {
+      await dispatch(task);
+    } catch (error) {
+      dispatch(syncFailed({ isServerReachable: !isConnectionError(error) }));
+      session.setTimer(
+        'retry',
+        getRetryDelayMs(getState().sync.failureCount),
+        () => void dispatch(syncAccount()),
+      );
+    }
+  };
+}
+
+/** Uploads the queue, then refreshes everything that the account owns. Never rejects. */
+export function syncAccount(): AppThunk {
+  return runSyncTask(async (dispatch, getState, { services, user }) => {
+    await dispatch(flushWriteQueue());
+    const isSkater = selectProfile(getState()).role === 'skater';
+    await Promise.all([
+      dispatch(refreshProfile()),
+      dispatch(refreshLinks()),
+      isSkater && dispatch(pullLog(user.id)),
+      services.push.registerToken(user.id),
+    ]);
+    dispatch(syncSucceeded());
+  });
+}
