@@ -1,0 +1,22 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from './AppText';
+
+export function TabHeader({
+  title,
+  subtitle,
+  children,
+}: PropsWithChildren<{ title: string; subtitle: string }>): ReactNode {
+  return (
+    <View className="flex-row flex-wrap items-center gap-x-3 pb-2 pl-5 pr-4 pt-3">
+      <View className="min-w-36 flex-1">
+        <AppText role="heading" variant="title">
+          {title}
+        </AppText>
+        <AppText variant="caption">{subtitle}</AppText>
+      </View>
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,22 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+import { useEffect, useState } from 'react';
+
+import { useServices } from './useServices';
+
+/** Returns the current time, updated every minute and whenever the app returns to the foreground. */
+export function useNow(): number {
+  const { lifecycle } = useServices();
+  const [now, setNow] = useState(Date.now);
+
+  useEffect(() => {
+    const updateNow = (): void => setNow(Date.now());
+    const timer = setInterval(updateNow, millisecondsInMinute);
+    const unsubscribe = lifecycle.onForeground(updateNow);
+    return () => {
+      clearInterval(timer);
+      unsubscribe();
+    };
+  }, [lifecycle]);
+
+  return now;
+}
