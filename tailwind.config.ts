@@ -8,6 +8,8 @@ const colors = Object.fromEntries(Object.keys(PALETTES.light).map((name) => [nam
 export default {
   content: ['./src/**/*.{ts,tsx}', '!./src/**/*.test.{ts,tsx}'],
   presets: [require('nativewind/preset')],
+  // ThemeRoot applies the theme and no `dark:` class is used. With `media`, NativeWind throws when a browser loads the styles.
+  darkMode: 'class',
   // Android selects a bundled font by family name only, so `font-bold` sets a family instead of a weight.
   corePlugins: { fontWeight: false },
   theme: {

@@ -1,4 +1,4 @@
-import { compareNewestFirst, getToday } from '../common/dates';
+import { compareNewestFirst, type DatedRecord, getToday } from '../common/dates';
 import { type Drill, MAX_TRY_COUNT } from '../schemas/drill';
 import type { Profile } from '../schemas/profile';
 
@@ -51,7 +51,7 @@ export function getSuccessRate(tries: boolean[]): number | null {
 }
 
 /** Returns the latest finished drill on the same code before `drill`. `drills` must be newest first. */
-export function findPreviousDrill(drill: Drill, drills: Drill[]): Drill | undefined {
+export function findPreviousDrill(drill: DatedRecord & { code: string }, drills: Drill[]): Drill | undefined {
   return drills.find(
     (other) =>
       other.code === drill.code && other.status === 'finished' && compareNewestFirst(drill, other) < 0,

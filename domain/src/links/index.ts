@@ -1,4 +1,5 @@
 export * from './access';
+export * from './buildLink';
 export * from './requests';
 export * from './skaterSummary';
 export * from './transitions';

@@ -1,23 +1,10 @@
-import { z } from 'zod';
-
 import { getToday } from '../common/dates';
 import { collapseWhitespace } from '../common/names';
 import { getSeasonOfDate } from '../common/seasons';
 import { parseElementCode } from '../notation/parseElementCode';
 import { type Discipline, SEGMENTS_BY_DISCIPLINE } from '../schemas/fields';
-import {
-  MAX_PROGRAM_NAME_LENGTH,
-  type Program,
-  programElementSchema,
-  programSchema,
-} from '../schemas/program';
+import { MAX_PROGRAM_NAME_LENGTH, type Program, type ProgramElement } from '../schemas/program';
 import { allowsSecondHalf } from '../scoring/elementQueries';
-
-/** A program that may still lack its name and elements. */
-export const programDraftSchema = programSchema.extend({
-  name: z.string(),
-  elements: z.array(programElementSchema),
-});
 
 export type ProgramError = 'missingName' | 'missingElements' | 'invalidElement';
 
@@ -61,11 +48,41 @@ export function findProgramErrors(draft: Program): ProgramError[] {
   return errors;
 }
 
+function normalizeElement(element: ProgramElement, program: Program): ProgramElement {
+  return { ...element, isSecondHalf: element.isSecondHalf && allowsSecondHalf(element.code, program) };
+}
+
+export function addProgramElements(program: Program, codes: string[], createId: () => string): Program {
+  return {
+    ...program,
+    elements: [...program.elements, ...codes.map((code) => ({ id: createId(), code, isSecondHalf: false }))],
+  };
+}
+
+export function replaceProgramElement(program: Program, replacement: ProgramElement): Program {
+  return {
+    ...program,
+    elements: program.elements.map((element) =>
+      element.id === replacement.id ? normalizeElement(replacement, program) : element,
+    ),
+  };
+}
+
+export function removeProgramElement(program: Program, elementId: string): Program {
+  return { ...program, elements: program.elements.filter(({ id }) => id !== elementId) };
+}
+
+/** An element at either end of the list stays there. */
+export function moveProgramElement(program: Program, elementId: string, offset: -1 | 1): Program {
+  const elements = [...program.elements];
+  const index = elements.findIndex(({ id }) => id === elementId);
+  const movedElements = elements.splice(index, 1);
+  elements.splice(Math.max(index + offset, 0), 0, ...movedElements);
+  return { ...program, elements };
+}
+
 export function normalizeProgram(draft: Program): Program {
-  const elements = draft.elements.map((element) => ({
-    ...element,
-    isSecondHalf: element.isSecondHalf && allowsSecondHalf(element.code, draft),
-  }));
+  const elements = draft.elements.map((element) => normalizeElement(element, draft));
   return { ...draft, name: collapseWhitespace(draft.name), elements };
 }
 

@@ -12,6 +12,7 @@ import type { DraftComponent, DraftElement, ScoreDraft } from './scoreDraft';
 import { getScoreScope, SCORE_RANGES, type ScoreRequest } from './scoreRequest';
 
 export interface ElementEvaluation {
+  element: DraftElement;
   input: SheetElement;
   result: ElementResult;
   /** False while the element lacks a grade or has an invalid figure. */
@@ -60,6 +61,7 @@ function evaluateElement(element: DraftElement, draft: ScoreDraft): ElementEvalu
     isNotAttempted: isNotAttempted || undefined,
   };
   const createEvaluation = (input: SheetElement, isComplete: boolean): ElementEvaluation => ({
+    element,
     input,
     isComplete,
     result: computeElement(input, scope),

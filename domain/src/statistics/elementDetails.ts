@@ -1,8 +1,11 @@
 import { divideRounded, fromHundredths, sumPoints, toHundredths } from '../common/hundredths';
+import { getSuccessRate } from '../drills/drillProgress';
 import { getElementKey } from '../notation/describeElement';
 import type { Drill } from '../schemas/drill';
 import type { Edge, ElementMark, Landing, RunThrough } from '../schemas/runThrough';
 import type { Score } from '../schemas/score';
+import type { ElementStatistics } from './elementStatistics';
+import { getCleanRate } from './markCounts';
 
 export interface Frequency<Value> {
   value: Value;
@@ -71,4 +74,21 @@ export function computeGoeAverages(elementKey: string, scores: Score[]): GoeAver
 /** Returns every try recorded on the element, including those of unfinished drills. */
 export function collectDrillTries(elementKey: string, drills: Drill[]): boolean[] {
   return drills.filter(({ code }) => getElementKey(code) === elementKey).flatMap(({ tries }) => tries);
+}
+
+export interface ElementRates {
+  key: string;
+  programRate: number | null;
+  drillRate: number | null;
+}
+
+/** Lists the elements of `statistics`, then those that were only drilled. */
+export function listElementRates(statistics: ElementStatistics[], drills: Drill[]): ElementRates[] {
+  const programRates = new Map(statistics.map(({ key, counts }) => [key, getCleanRate(counts)]));
+  const keys = new Set([...programRates.keys(), ...drills.map(({ code }) => getElementKey(code))]);
+  return [...keys].map((key) => ({
+    key,
+    programRate: programRates.get(key) ?? null,
+    drillRate: getSuccessRate(collectDrillTries(key, drills)),
+  }));
 }

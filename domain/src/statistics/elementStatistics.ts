@@ -66,7 +66,7 @@ function countFailures({ counts }: ElementStatistics): number {
   return counts.error + counts.fall;
 }
 
-/** Counts every element's marks by week in one pass. `runThroughs` must belong to one season. */
+/** Counts every element's marks by week in one pass. */
 export function computeSeasonStatistics(runThroughs: RunThrough[], today: string): SeasonStatistics {
   const weekStarts = listWeekStarts(runThroughs, today);
   const getWeekIndex = memoize((date: string) => weekStarts.findLastIndex((weekStart) => weekStart <= date));

@@ -1,7 +1,7 @@
 import {
+  buildLink,
   type CoachLink,
   coachLinkSchema,
-  getLinkId,
   getLinkTransition,
   type LinkAction,
   type LinkKey,
@@ -17,11 +17,7 @@ import { getLinkRef, getProfileRef } from '../common/references';
 import { isCoachBlocked } from './isCoachBlocked';
 import { consumeRateLimit } from './rateLimit';
 
-async function prepareInvitation(
-  transaction: Transaction,
-  coach: Profile,
-  key: LinkKey,
-): Promise<Omit<CoachLink, 'status' | 'changedAt'>> {
+async function prepareInvitation(transaction: Transaction, coach: Profile, key: LinkKey): Promise<CoachLink> {
   const snapshot = await transaction.get(getProfileRef(key.skaterId));
   // A blocked coach gets the same response as for an unknown id, which does not reveal the block.
   if (snapshot.get('role') !== 'skater' || (await isCoachBlocked(transaction, key))) {
@@ -31,16 +27,7 @@ async function prepareInvitation(
   }
   await consumeRateLimit(transaction, coach.id, 'invitation');
 
-  const skater = profileSchema.parse(snapshot.data());
-  return {
-    ...key,
-    id: getLinkId(key.coachId, key.skaterId),
-    coachName: coach.displayName,
-    coachUsername: coach.username,
-    skaterName: skater.displayName,
-    skaterUsername: skater.username,
-    createdAt: Date.now(),
-  };
+  return buildLink(coach, profileSchema.parse(snapshot.data()), Date.now());
 }
 
 /** Applies `action` on behalf of `userId` and returns the resulting link. */

@@ -48,6 +48,20 @@ export function Notice({ message, tone, icon, action }: NoticeProps): ReactNode 
   );
 }
 
-export function ErrorNotice({ message }: { message: string | undefined }): ReactNode {
-  return message ? <Notice tone="danger" icon="alert-circle" message={message} /> : null;
+export function ErrorNotice({
+  message,
+  onRetry,
+}: {
+  message: string | undefined;
+  onRetry?: () => void;
+}): ReactNode {
+  if (!message) return null;
+  return (
+    <Notice
+      tone="danger"
+      icon="alert-circle"
+      message={message}
+      action={onRetry && { label: 'Retry', onPress: onRetry }}
+    />
+  );
 }

@@ -8,7 +8,7 @@ import { ErrorNotice } from './Notice';
 interface TotalFooterProps {
   caption: string;
   total: string;
-  errorMessage: string | undefined;
+  errorMessage?: string;
   action: ButtonProps;
 }
 

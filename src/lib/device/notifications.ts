@@ -12,6 +12,7 @@ import notifee, {
 import { Linking, Platform } from 'react-native';
 
 import { BRAND_GRADIENT } from '../../constants/colors';
+import { createOpenChannel } from '../push/openChannel';
 import type { NotificationPermission, NotificationService } from '../services';
 
 function toPermission({ authorizationStatus }: NotificationSettings): NotificationPermission {
@@ -42,15 +43,11 @@ async function displayMessage(message: PushMessage): Promise<void> {
 }
 
 export function createNotificationService(): NotificationService {
-  let openListener: ((message: PushMessage) => void) | undefined;
-  // A tap can start the app, so it is kept until the navigator subscribes.
-  let pendingMessage: PushMessage | undefined;
+  const openChannel = createOpenChannel();
 
   function openNotification(notification: Notification | undefined): void {
     const message = pushMessageSchema.safeParse(notification?.data).data;
-    if (!message) return;
-    if (openListener) openListener(message);
-    else pendingMessage = message;
+    if (message) openChannel.emit(message);
   }
 
   async function handleEvent({ type, detail }: Event): Promise<void> {
@@ -70,13 +67,6 @@ export function createNotificationService(): NotificationService {
     openSettings: () => Linking.openSettings(),
     display: displayMessage,
     clearDisplayed: () => notifee.cancelAllNotifications(),
-    onOpen(listener) {
-      openListener = listener;
-      if (pendingMessage) listener(pendingMessage);
-      pendingMessage = undefined;
-      return () => {
-        openListener = undefined;
-      };
-    },
+    onOpen: openChannel.subscribe,
   };
 }

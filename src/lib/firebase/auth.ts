@@ -8,7 +8,7 @@ import {
   signOut,
 } from 'firebase/auth';
 
-import { ServiceError } from '../errors';
+import { hasErrorKind, ServiceError } from '../errors';
 import type { Unsubscribe } from '../services';
 import type { FirebaseClients } from './clients';
 import { awaitResponse } from './requests';
@@ -38,7 +38,14 @@ export function createAuthService({ auth }: FirebaseClients): AuthService {
     async createAccount(email, password) {
       await awaitResponse(createUserWithEmailAndPassword(auth, email, password));
     },
-    sendPasswordReset: (email) => awaitResponse(sendPasswordResetEmail(auth, email)),
+    async sendPasswordReset(email) {
+      try {
+        await awaitResponse(sendPasswordResetEmail(auth, email));
+      } catch (error) {
+        // The result must not reveal whether `email` has an account.
+        if (!hasErrorKind(error, 'rejected') || error.reason !== 'auth/user-not-found') throw error;
+      }
+    },
     async reauthenticate(password) {
       const user = auth.currentUser;
       if (!user?.email) throw new ServiceError('denied', 'auth.currentUser is null or has no email');

@@ -8,6 +8,9 @@ import {
 } from '@edgemark/domain';
 import type { z } from 'zod';
 
+/** Every other score draft has the id of the record that its sheet was opened from. */
+export const COMPETITION_DRAFT_ID = 'competition';
+
 export interface DraftValues {
   runThrough: RunThroughDraft;
   drill: Drill;

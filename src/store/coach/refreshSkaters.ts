@@ -4,9 +4,13 @@ import pLimit from 'p-limit';
 
 import { hasErrorKind } from '../../lib/errors';
 import type { AppThunk } from '../createAccountStore';
-import { selectActiveLinks } from '../links/linkSelectors';
+import { selectActiveLinks, selectSkaterLink } from '../links/linkSelectors';
+import { refreshSkaterLink } from '../links/linkSync';
+import { loadLog } from '../logs/logCacheThunks';
 import { selectDrills, selectRunThroughs, selectScores } from '../logs/logSelectors';
 import { pullLog } from '../logs/pullLog';
+import { runSyncTask } from '../sync/syncAccount';
+import { selectIsOffline } from '../sync/syncSelectors';
 import { getLastVisit } from './coachSelectors';
 import { storeSeenUntil, storeSummary } from './coachStorage';
 import { requestSkaterData } from './purgeSkater';
@@ -45,6 +49,14 @@ export function refreshSummaries(maxAgeMs = SUMMARY_MAX_AGE_MS): AppThunk {
         staleLinks.map(({ skaterId }) => limitConcurrency(() => dispatch(refreshSummary(skaterId)))),
       ).finally(limitConcurrency.clearQueue);
     });
+}
+
+/** Confirms the link with the server if the app is online, then loads the cached log. */
+export function openSkater(skaterId: string): AppThunk {
+  return async (dispatch, getState) => {
+    if (!selectIsOffline(getState())) await dispatch(runSyncTask(refreshSkaterLink(skaterId)));
+    if (selectSkaterLink(getState(), skaterId)) await dispatch(loadLog(skaterId));
+  };
 }
 
 /** Pulls the log that the coach is looking at, and records its entries as seen. */

@@ -6,6 +6,7 @@ import {
   type LogDocument,
   type LogRecords,
   type Program,
+  type Score,
 } from '@edgemark/domain';
 import { createSelector } from '@reduxjs/toolkit';
 
@@ -97,3 +98,11 @@ export const selectScores = createRecordsSelector('scores', compareNewestFirst);
 export function selectHasPulled(state: RootState, skaterId: string, collection: LogCollection): boolean {
   return state.logs[skaterId]?.[collection].cursor !== undefined;
 }
+
+/** Each list is newest first. */
+export const selectScoresByRunThrough = createSelector([selectScores], (scores) => {
+  const scoresById = new Map<string | undefined, Score[]>();
+  for (const score of scores)
+    scoresById.set(score.runThroughId, [...(scoresById.get(score.runThroughId) ?? []), score]);
+  return scoresById;
+});

@@ -26,7 +26,7 @@ export function runSyncTask(task: AppThunk): AppThunk {
     try {
       await dispatch(task);
     } catch (error) {
-      dispatch(syncFailed({ isServerReachable: !isConnectionError(error) }));
+      dispatch(syncFailed({ isServerReachable: !isConnectionError(error), failedAt: Date.now() }));
       session.setTimer(
         'retry',
         getRetryDelayMs(getState().sync.failureCount),
@@ -38,8 +38,10 @@ export function runSyncTask(task: AppThunk): AppThunk {
 
 /** Uploads the queue, then refreshes everything that the account owns. Never rejects. */
 export function syncAccount(): AppThunk {
-  return runSyncTask(async (dispatch, getState, { services, user }) => {
+  return runSyncTask(async (dispatch, getState, { services, user, isClosed }) => {
     await dispatch(flushWriteQueue());
+    // A sign-out during the upload has detached the token, which must not be registered again.
+    if (isClosed()) return;
     const isSkater = selectProfile(getState()).role === 'skater';
     await Promise.all([
       dispatch(refreshProfile()),

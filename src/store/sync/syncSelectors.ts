@@ -12,7 +12,7 @@ export function selectIsOffline(state: RootState): boolean {
 
 /** Returns false while the app is offline or waits to retry a failed sync. */
 export function selectIsSyncHealthy(state: RootState): boolean {
-  return !selectIsOffline(state) && state.sync.failureCount === 0;
+  return !selectIsOffline(state) && !state.sync.hasFailed;
 }
 
 /** Every unsent entry, in replay order. */

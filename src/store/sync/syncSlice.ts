@@ -3,6 +3,8 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { getWriteKey, type QueueEntry } from '../../lib/sync/queueEntry';
 import { deleteSkaterEntries, skaterPurged } from '../skaterPurged';
 
+const BACKOFF_RESET_MS = 120_000;
+
 interface SyncState {
   /** Unsent writes by `getWriteKey`. */
   queue: Record<string, QueueEntry>;
@@ -10,8 +12,11 @@ interface SyncState {
   isConnected: boolean;
   /** False while requests fail, as on Wi-Fi without internet. */
   isServerReachable: boolean;
-  /** Consecutive failed sync attempts. */
+  /** True from a failed sync task until the next complete sync. */
+  hasFailed: boolean;
+  /** Sets the backoff. Only time resets it, so a request that keeps failing between successful ones slows down too. */
   failureCount: number;
+  lastFailedAt: number;
   /** A coach's queued drills that were purged unsent and not yet acknowledged by the coach. */
   purgedDrillCount: number;
 }
@@ -20,7 +25,9 @@ const initialState: SyncState = {
   queue: {},
   isConnected: true,
   isServerReachable: true,
+  hasFailed: false,
   failureCount: 0,
+  lastFailedAt: 0,
   purgedDrillCount: 0,
 };
 
@@ -43,11 +50,14 @@ export const syncSlice = createSlice({
     },
     syncSucceeded(state) {
       state.isServerReachable = true;
-      state.failureCount = 0;
+      state.hasFailed = false;
     },
-    syncFailed(state, { payload }: PayloadAction<{ isServerReachable: boolean }>) {
+    syncFailed(state, { payload }: PayloadAction<{ isServerReachable: boolean; failedAt: number }>) {
+      const isRepeated = Math.abs(payload.failedAt - state.lastFailedAt) < BACKOFF_RESET_MS;
       state.isServerReachable = payload.isServerReachable;
-      state.failureCount += 1;
+      state.hasFailed = true;
+      state.failureCount = isRepeated ? state.failureCount + 1 : 1;
+      state.lastFailedAt = payload.failedAt;
     },
     purgedDrillsAcknowledged(state) {
       state.purgedDrillCount = 0;
