@@ -6,6 +6,9 @@ export const FONT_FAMILIES = {
   extrabold: 'Inter_800ExtraBold',
 };
 
+/** A longer name uses a smaller style, so that it does not fill a small screen. */
+export const MAX_LARGE_TITLE_LENGTH = 16;
+
 /** Font size and line height. */
 export const FONT_SIZES: Record<string, [string, string]> = {
   hero: ['56px', '66px'],

@@ -13,6 +13,7 @@ import { ProgramsScreen } from '../screens/programs/ProgramsScreen';
 import { SeasonScreen } from '../screens/season/SeasonScreen';
 import { selectProfile } from '../store/account/accountSelectors';
 import { selectPendingInvitations } from '../store/links/linkSelectors';
+import { FocusedStoreProvider } from './FocusedStoreProvider';
 import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
@@ -41,7 +42,11 @@ export function HomeTabs({ navigation }: ScreenProps<'Home'>): ReactNode {
           <Tabs.Screen name="Programs" component={ProgramsScreen} />
           <Tabs.Screen name="Log" component={LogScreen} />
           <Tabs.Screen name="Drills" component={DrillsScreen} />
-          <Tabs.Screen name="Season" component={SeasonScreen} />
+          <Tabs.Screen
+            name="Season"
+            component={SeasonScreen}
+            layout={({ children }) => <FocusedStoreProvider>{children}</FocusedStoreProvider>}
+          />
         </Tabs.Group>
       ) : (
         <Tabs.Group>

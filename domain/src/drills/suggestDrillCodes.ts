@@ -11,7 +11,7 @@ export interface DrillSuggestions {
   planned: string[];
 }
 
-/** Returns codes to drill. Each code appears only in the first group that contains it. */
+/** Returns codes to drill. `planned` omits those that another group already has. */
 export function suggestDrillCodes(
   drills: Drill[],
   programs: Program[],
@@ -25,7 +25,7 @@ export function suggestDrillCodes(
   const failing = mostFailed
     .slice(0, MAX_RANKED_CODE_COUNT)
     .map(({ key }) => programCodes.find((code) => getElementKey(code) === key) ?? key);
-  const recent = drillCodes.filter((code) => !failing.includes(code)).slice(0, MAX_RANKED_CODE_COUNT);
+  const recent = drillCodes.slice(0, MAX_RANKED_CODE_COUNT);
   const planned = programCodes.filter((code) => !failing.includes(code) && !recent.includes(code));
   return { failing, recent, planned };
 }

@@ -3,8 +3,8 @@ import { parseElementCode, type ParseOptions } from './parseElementCode';
 export const MAX_LIST_LENGTH = 2_000;
 
 // Line breaks, commas, semicolons, bullets, and numbering such as "1." or "2)".
-const ITEM_SEPARATOR_PATTERN = /[\n\r,;•]|(?:^|\s)\d{1,2}[.):](?!\d+$)/;
-const LEADING_NUMBER_PATTERN = /^(?:\d{1,2}(?:[.):]|\s)|\*)\s*/;
+const ITEM_SEPARATOR_PATTERN = /(?:^|[\s,;])\d{1,2}[.):]|[\n\r,;•]/;
+const LEADING_NUMBER_PATTERN = /^(?:\d{1,2}\s|\*)\s*/;
 
 export interface ElementList {
   codes: string[];

@@ -27,11 +27,12 @@ export type Tombstone = z.infer<typeof tombstoneSchema>;
 
 export type LogDocument<Name extends LogCollection = LogCollection> = LogRecords[Name] | Tombstone;
 
+/** Compiled, because every cached row passes through one of them at start-up. */
 export const LOG_DOCUMENT_SCHEMAS: { [Name in LogCollection]: z.ZodType<LogDocument<Name>> } = {
-  programs: z.union([programSchema, tombstoneSchema]),
-  runThroughs: z.union([runThroughSchema, tombstoneSchema]),
-  drills: z.union([drillSchema, tombstoneSchema]),
-  scores: z.union([scoreSchema, tombstoneSchema]),
+  programs: z.compile(z.union([programSchema, tombstoneSchema])),
+  runThroughs: z.compile(z.union([runThroughSchema, tombstoneSchema])),
+  drills: z.compile(z.union([drillSchema, tombstoneSchema])),
+  scores: z.compile(z.union([scoreSchema, tombstoneSchema])),
 };
 
 export function isTombstone(document: LogDocument): document is Tombstone {

@@ -2,7 +2,7 @@ import { millisecondsInHour } from 'date-fns/constants';
 
 import { isValidDecimal } from '../common/decimals';
 import { parseElementCode } from '../notation/parseElementCode';
-import { MAX_CODE_LENGTH } from '../schemas/fields';
+import { MAX_CODE_LENGTH, SEGMENTS_BY_DISCIPLINE } from '../schemas/fields';
 import type { SheetElement } from '../schemas/score';
 import { COMPONENT_NAMES, CUSTOM_CATEGORY_ID, listCategories } from '../scoring/categories';
 import { computeElement } from '../scoring/computeScore';
@@ -66,6 +66,10 @@ export function findScoreViolation(request: ScoreRequest, now: number): string |
   // The server does not know the coach's time zone, so it allows the latest date anywhere.
   const latestDate = new Date(now + MAX_UTC_OFFSET_MS).toISOString().slice(0, 10);
   if (request.date > latestDate) return `date must not be after ${latestDate}, received ${request.date}`;
+
+  if (!SEGMENTS_BY_DISCIPLINE[request.discipline].includes(request.segment)) {
+    return `segment ${request.segment} does not exist in discipline ${request.discipline}`;
+  }
 
   if (request.kind === 'competition') {
     if (!request.eventName?.trim()) return 'eventName is required for kind competition';

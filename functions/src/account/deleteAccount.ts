@@ -37,7 +37,7 @@ function deleteProfile(userId: string): Promise<void> {
 
 /** Every step is idempotent and the Auth record goes last, so an interrupted call can be repeated. */
 export const deleteAccount = defineCallable(
-  z.object({}),
+  z.strictObject({}),
   async (_request, caller) => {
     assertRecentSignIn(caller);
     await eraseUserData(caller.uid);

@@ -99,7 +99,13 @@ export function ScoreChart({ scores, metric, selectedScore, onSelect }: ScoreCha
           />
         )}
         {[...practicePoints, ...competitionPoints].map(({ score, x, y }) => (
-          <ScoreMarker key={score.id} kind={score.kind} x={x} y={y} radius={isSparse ? 3 : 1} />
+          <ScoreMarker
+            key={score.id}
+            kind={score.kind}
+            x={x}
+            y={y}
+            radius={isSparse || score.kind === 'competition' ? 3 : 1}
+          />
         ))}
         {selectedPoint && (
           <ScoreMarker kind={selectedScore.kind} x={selectedPoint.x} y={selectedPoint.y} radius={6} />

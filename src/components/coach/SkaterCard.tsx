@@ -23,7 +23,7 @@ function LatestActivity({
 
   return (
     <View className="flex-row flex-wrap items-center gap-3">
-      <View className="min-w-32 flex-1 gap-1">
+      <View className="min-w-24 flex-1 gap-1">
         <AppText variant="caption">
           {lastRunThrough ? formatRelativeDate(lastRunThrough.date) : 'No run-throughs yet'}
         </AppText>

@@ -21,7 +21,7 @@ export function DrillResult({ drill }: { drill: Drill }): ReactNode {
 
   return (
     <>
-      <View className="items-center gap-3 py-3">
+      <View className="grow items-center justify-center gap-3 py-3">
         <TryRing drill={drill} />
         <AppText weight="medium" className="text-center">
           {formatLastTime(previousDrill)}

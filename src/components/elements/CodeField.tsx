@@ -84,7 +84,7 @@ export function CodeField({
           {...VERBATIM_INPUT_PROPS}
           label={label}
           placeholder={label}
-          variant="code"
+          variant="heading"
           multiline
           numberOfLines={1}
           submitBehavior="submit"

@@ -2,6 +2,7 @@ import { computeElement, computePlannedBaseValue, type Program } from '@edgemark
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { MAX_LARGE_TITLE_LENGTH } from '../../constants/typography';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { useCurrentSeason } from '../../hooks/useSeason';
 import { formatRelativeDate } from '../../lib/format/dates';
@@ -46,7 +47,10 @@ export function ProgramCard({
         <AppText variant="overline" color={textColor}>
           {joinDetails([formatSegment(program), isOtherSeason && program.season])}
         </AppText>
-        <AppText variant="figure" color={textColor}>
+        <AppText
+          variant={program.name.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'figure'}
+          color={textColor}
+        >
           {program.name}{' '}
           <Icon name={openLabel === 'Edit' ? 'pencil' : 'chevron-forward'} size={15} color={textColor} />
         </AppText>

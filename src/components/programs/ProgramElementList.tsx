@@ -1,7 +1,7 @@
 import { MAX_ELEMENT_COUNT, type Program, type ProgramElement } from '@edgemark/domain';
 import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
-import DraggableFlatList, { ScaleDecorator } from 'react-native-draggable-flatlist';
+import DraggableFlatList, { type DragEndParams, ScaleDecorator } from 'react-native-draggable-flatlist';
 import type { FlatList } from 'react-native-gesture-handler';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
@@ -13,8 +13,8 @@ import { ProgramElementRow } from './ProgramElementRow';
 /** Keeps the last element in view above the code field. */
 const ROW_HEIGHT = 60;
 
-/** Larger than the scroll view's own threshold, so that a swipe scrolls unless a drag has started. */
-const DRAG_ACTIVATION_DISTANCE = 20;
+/** Above the scroll view's threshold while idle, so that a swipe scrolls; below it once a row is held. */
+const ACTIVATION_DISTANCES = { idle: 20, dragging: 1 };
 
 interface ProgramElementListProps {
   program: Program;
@@ -36,6 +36,18 @@ export function ProgramElementList({
   const [contentHeight, setContentHeight] = useState(0);
   const [fieldHeight, setFieldHeight] = useState(0);
 
+  const [isDragging, setIsDragging] = useState(false);
+
+  function beginDrag(): void {
+    playTapHaptic();
+    setIsDragging(true);
+  }
+
+  function endDrag({ data, from, to }: DragEndParams<ProgramElement>): void {
+    setIsDragging(false);
+    if (from !== to) onChange({ ...program, elements: data });
+  }
+
   // Scrolls the focused field towards the top, which leaves its suggestions above the keyboard.
   useEffect(() => {
     if (isCodeFieldFocused)
@@ -48,10 +60,10 @@ export function ProgramElementList({
       data={program.elements}
       keyExtractor={({ id }) => id}
       initialNumToRender={MAX_ELEMENT_COUNT}
-      activationDistance={DRAG_ACTIVATION_DISTANCE}
+      activationDistance={isDragging ? ACTIVATION_DISTANCES.dragging : ACTIVATION_DISTANCES.idle}
       onContentSizeChange={(_width, height) => setContentHeight(height)}
-      onDragBegin={playTapHaptic}
-      onDragEnd={({ data }) => onChange({ ...program, elements: data })}
+      onDragBegin={beginDrag}
+      onDragEnd={endDrag}
       renderItem={({ item, drag }) => (
         <ScaleDecorator activeScale={1.03}>
           <CardSegment index={program.elements.indexOf(item)} rowCount={program.elements.length}>

@@ -2,6 +2,7 @@ import { addSeasons, MAX_PROGRAM_NAME_LENGTH, type Program } from '@edgemark/dom
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { MAX_LARGE_TITLE_LENGTH } from '../../constants/typography';
 import { useCurrentSeason } from '../../hooks/useSeason';
 import { TableSeasonNotice } from '../elements/TableSeasonNotice';
 import { BaseInput, FieldMessage, Select } from '../ui';
@@ -14,6 +15,7 @@ interface ProgramFieldsProps {
 }
 
 export function ProgramFields({ program, nameError, onChange }: ProgramFieldsProps): ReactNode {
+  const isLongName = program.name.length > MAX_LARGE_TITLE_LENGTH;
   const currentSeason = useCurrentSeason();
   const seasons = [
     ...new Set([program.season, ...[-1, 0, 1].map((offset) => addSeasons(currentSeason, offset))]),
@@ -25,12 +27,15 @@ export function ProgramFields({ program, nameError, onChange }: ProgramFieldsPro
         <BaseInput
           label="Program name"
           placeholder="Program name"
-          variant="title"
+          variant={isLongName ? 'heading' : 'title'}
+          multiline
+          numberOfLines={isLongName ? 2 : 1}
+          submitBehavior="blurAndSubmit"
           autoCapitalize="words"
           returnKeyType="done"
           maxLength={MAX_PROGRAM_NAME_LENGTH}
           value={program.name}
-          onChangeText={(name) => onChange({ ...program, name })}
+          onChangeText={(name) => onChange({ ...program, name: name.replaceAll('\n', ' ') })}
         />
       </View>
       <FieldMessage message={nameError} />

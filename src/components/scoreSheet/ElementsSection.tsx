@@ -16,45 +16,50 @@ import { AddElementsField } from '../elements/AddElementsField';
 import { ElementTitle } from '../elements/ElementTitle';
 import { ElementValue } from '../elements/ElementValue';
 import { NationalCodeButton } from '../elements/NationalCodeButton';
+import { ResultIcon } from '../log/ResultIcon';
 import { GoeBadge } from '../scores/GoeBadge';
 import { AppText, Touchable } from '../ui';
 import { ElementEditor } from './ElementEditor';
 import type { StepSectionProps } from './sheetSection';
 import { StepList } from './StepList';
 
-function describeElement({ element, input, result }: ElementEvaluation, skaterFirstName: string): string {
+function describeElement({ input, result }: ElementEvaluation): string {
   return joinDetails([
     result.baseValue === null ? result.noValueReason : `Base ${formatPoints(result.baseValue)}`,
     input.isSecondHalf && 'second half',
     input.bonus !== undefined && `bonus ${formatPoints(input.bonus)}`,
-    element.skaterResult && `${skaterFirstName} marked ${RESULT_LABELS[element.skaterResult]}`,
   ]);
+}
+
+function describeSkaterMark(
+  { element: { skaterResult } }: ElementEvaluation,
+  skaterFirstName: string,
+): string | undefined {
+  return skaterResult && `${skaterFirstName} marked ${RESULT_LABELS[skaterResult]}`;
 }
 
 interface ElementRowProps {
   position: number;
   evaluation: ElementEvaluation;
-  caption: string;
+  skaterFirstName: string;
   onPress: () => void;
 }
 
-function ElementRow({
-  position,
-  evaluation: { input, result, isComplete },
-  caption,
-  onPress,
-}: ElementRowProps): ReactNode {
+function ElementRow({ position, evaluation, skaterFirstName, onPress }: ElementRowProps): ReactNode {
+  const { element, input, result, isComplete } = evaluation;
+  const caption = describeElement(evaluation);
   const status = isComplete ? formatElementValue(result.value) : 'Needs GOE';
   return (
     <Touchable
       aria-label={`Element ${position}, ${input.code}: ${status}`}
-      accessibilityHint={caption}
+      accessibilityHint={joinDetails([caption, describeSkaterMark(evaluation, skaterFirstName)])}
       onPress={onPress}
       className="min-h-14 flex-row items-center gap-2 py-2.5"
     >
       <AppText variant="caption" isNumeric className="min-w-4">
         {position}
       </AppText>
+      {element.skaterResult && <ResultIcon result={element.skaterResult} size={26} />}
       <ElementTitle code={input.code} caption={caption} />
       {isComplete && result.value !== null && <GoeBadge element={input} />}
       {isComplete ? (
@@ -100,7 +105,7 @@ export function ElementsSection({
             key={index}
             position={index + 1}
             evaluation={element}
-            caption={describeElement(element, skaterFirstName)}
+            skaterFirstName={skaterFirstName}
             onPress={() => onOpen(index)}
           />
         ))}
@@ -109,7 +114,10 @@ export function ElementsSection({
           <ElementEditor
             draft={draft}
             evaluation={openEvaluation}
-            caption={describeElement(openEvaluation, skaterFirstName)}
+            caption={joinDetails([
+              describeElement(openEvaluation),
+              describeSkaterMark(openEvaluation, skaterFirstName),
+            ])}
             onChange={(changes) => updateDraft((current) => updateDraftElement(current, openIndex, changes))}
             onRemove={() => updateDraft((current) => removeDraftElement(current, openIndex))}
             onNext={() => onOpen(openIndex + 1)}

@@ -71,9 +71,9 @@ export function ScoreChartCard({
         selectedScore={score}
         onSelect={({ id }) => setSelectedId(id)}
       />
-      <View className="-my-3 min-h-12 flex-row flex-wrap content-center items-center justify-between gap-x-3">
+      <View className="flex-row flex-wrap items-center justify-between gap-3">
         <ChartLegend entries={LEGEND_ENTRIES} />
-        {footer}
+        {footer ? <View className="-my-3.5">{footer}</View> : null}
       </View>
     </Card>
   );

@@ -28,13 +28,13 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
   },
   body: { fontFamily: FONT_FAMILIES.regular, fontSize: 16 },
-  code: { fontFamily: FONT_FAMILIES.bold, fontSize: 19 },
+  heading: { fontFamily: FONT_FAMILIES.bold, fontSize: 19 },
   title: { fontFamily: FONT_FAMILIES.extrabold, fontSize: 30, letterSpacing: -0.8, paddingVertical: 4 },
 });
 
 export interface BaseInputProps extends Omit<TextInputProps, 'style' | 'className'> {
   label: string;
-  variant?: 'body' | 'code' | 'title';
+  variant?: 'body' | 'heading' | 'title';
 }
 
 /** An input without a frame. It fills the row that contains it. */

@@ -22,7 +22,7 @@ export function BladeTrace({ width, height, strokeWidth = 2.5 }: BladeTraceProps
       width={width}
       height={height}
       viewBox="0 0 390 320"
-      preserveAspectRatio="xMidYMin slice"
+      preserveAspectRatio="xMaxYMax meet"
       fill="none"
     >
       {ECHO_OPACITIES.map((opacity, index) => (

@@ -98,6 +98,7 @@ export function SheetFrame({
         // An accessible container would hide its controls from VoiceOver.
         accessible={false}
         enablePanDownToClose
+        overDragResistanceFactor={0}
         keyboardBlurBehavior="restore"
         topInset={insets.top + PAGE_MARGIN}
         animationConfigs={OPEN_ANIMATION}

@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { MAX_LARGE_TITLE_LENGTH } from '../../constants/typography';
 import { AppText } from './AppText';
 
 export function TabHeader({
@@ -11,7 +12,7 @@ export function TabHeader({
   return (
     <View className="flex-row flex-wrap items-center gap-x-3 pb-2 pl-5 pr-4 pt-3">
       <View className="min-w-36 flex-1">
-        <AppText role="heading" variant="title">
+        <AppText role="heading" variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}>
           {title}
         </AppText>
         <AppText variant="caption">{subtitle}</AppText>

@@ -26,7 +26,7 @@ export function TotalFooter({ caption, total, errorMessage, action }: TotalFoote
             {total}
           </AppText>
         </View>
-        <Button {...action} className="w-[46%]" />
+        <Button {...action} className="min-w-[40%] max-w-[50%]" />
       </View>
     </>
   );

@@ -18,7 +18,8 @@ export interface DateTick {
 
 /** Returns two to five round, evenly spaced ticks that enclose `min` and `max`. */
 export function getValueTicks([min, max]: [number, number]): number[] {
-  if (min === max && Number.isInteger(min)) return [min - 1, min, min + 1];
+  // Nearly equal values are centred, so that they do not sit on the axis.
+  if (max - min < 0.5) return [-1, 0, 1].map((offset) => Math.round(min) + offset);
   const countIntervals = (step: number): number => Math.ceil(max / step) - Math.floor(min / step);
   const step =
     VALUE_STEPS.find((candidate) => countIntervals(candidate) <= MAX_INTERVAL_COUNT) ?? MAX_VALUE_STEP;

@@ -53,9 +53,12 @@ export function createPushService(
     stopListener?.();
     stopListener = undefined;
     if (!key || !handler) return;
+    const startedIds = new Set<string>();
     stopListener = deviceTokens.watchMessages(key, (messages) => {
-      // A message whose delivery fails stays on the server for the next snapshot or background check.
-      void Promise.allSettled(messages.map((message) => deliverMessage(key, message, handler)));
+      const newMessages = messages.filter(({ id }) => !startedIds.has(id));
+      newMessages.forEach(({ id }) => startedIds.add(id));
+      // A message whose delivery fails stays on the server for the next start or background check.
+      void Promise.allSettled(newMessages.map((message) => deliverMessage(key, message, handler)));
     });
   }
 

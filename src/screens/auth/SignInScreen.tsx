@@ -17,7 +17,7 @@ export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>): ReactNo
       renderExtra={(email) => (
         <>
           <Button
-            label="Forgotten it? Reset it"
+            label="Reset password"
             variant="text"
             className="self-start"
             onPress={() => navigation.navigate('ResetPassword', { email })}

@@ -25,7 +25,7 @@ export function WelcomeScreen({ navigation }: AuthScreenProps<'Welcome'>): React
       <LinearGradient colors={WELCOME_GRADIENT} locations={[0, 0.4, 0.75]} style={StyleSheet.absoluteFill} />
       <ScrollView bounces={false} contentContainerStyle={{ flexGrow: 1, paddingTop: insets.top }}>
         <View className="grow justify-end">
-          <View className="max-h-[340px] min-h-24 grow">
+          <View className="max-h-[380px] min-h-24 grow">
             <View className="absolute inset-0">
               <BladeTrace width="100%" height="100%" />
             </View>

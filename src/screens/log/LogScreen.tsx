@@ -44,7 +44,7 @@ export function LogScreen(): ReactNode {
         header={<UnfinishedRunThroughs skaterId={skaterId} />}
         onRefresh={() => dispatch(syncAccount())}
         empty={{
-          title: 'Log your first run-through',
+          title: 'No run-throughs yet',
           message: firstProgram
             ? 'Give each element one mark. It takes about 30 seconds.'
             : 'Create a program first, then mark how each element went.',

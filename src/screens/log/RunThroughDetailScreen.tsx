@@ -26,6 +26,7 @@ import { useIsOwner } from '../../hooks/useIsOwner';
 import { formatDate } from '../../lib/format/dates';
 import { formatCleanCount, formatSegment } from '../../lib/format/skating';
 import type { ScreenProps } from '../../lib/routes';
+import { selectDraft } from '../../store/drafts/draftSelectors';
 import { selectRecord, selectScoresByRunThrough } from '../../store/logs/logSelectors';
 import { deleteRecord } from '../../store/sync/writes';
 
@@ -35,6 +36,9 @@ export function RunThroughDetailScreen({ navigation, route }: ScreenProps<'RunTh
   const isOwner = useIsOwner(skaterId);
   const runThrough = useAppSelector((state) => selectRecord(state, 'runThroughs', route.params));
   const scores = useAppSelector((state) => selectScoresByRunThrough(state, skaterId).get(id));
+  const hasScoreDraft = useAppSelector(
+    (state) => selectDraft(state, { skaterId, type: 'score', id }) !== undefined,
+  );
   const syncLabel = useSyncLabel('runThroughs', route.params);
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
   if (!runThrough) return <MissingRecordScreen recordName="run-through" />;
@@ -67,7 +71,7 @@ export function RunThroughDetailScreen({ navigation, route }: ScreenProps<'RunTh
       footer={
         !isOwner && (
           <Button
-            label="Score this run-through"
+            label={hasScoreDraft ? 'Continue score' : 'Score this run-through'}
             icon="ribbon"
             onPress={() =>
               navigation.navigate('ScoreSheet', { skaterId, source: { type: 'runThroughs', id } })

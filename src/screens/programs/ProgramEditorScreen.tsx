@@ -124,7 +124,7 @@ export function ProgramEditorScreen({ navigation, route }: ScreenProps<'ProgramE
               <AppText variant="caption" className="px-4 pt-2">
                 {program.elements.length === 0
                   ? 'Try 2A, double axel or ccosp4. You can paste a whole list too.'
-                  : 'Tap an element to change it. Hold its handle to drag it.'}
+                  : 'Tap to change an element. Hold = to drag it.'}
               </AppText>
             )}
           </>

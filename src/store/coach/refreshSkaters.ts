@@ -19,21 +19,21 @@ const SUMMARY_MAX_AGE_MS = millisecondsInMinute;
 const SUMMARY_CONCURRENCY = 3;
 
 function refreshSummary(skaterId: string): AppThunk {
-  return (dispatch, getState, session) =>
-    session.runExclusive(`summary/${skaterId}`, async () => {
-      const { seenUntil } = getLastVisit(getState(), skaterId);
-      try {
-        const summary = await dispatch(
-          requestSkaterData(skaterId, () =>
-            session.services.skaterSummaries.fetchSummary(skaterId, seenUntil),
-          ),
-        );
-        await dispatch(storeSummary(skaterId, { ...summary, fetchedAt: Date.now() }));
-      } catch (error) {
-        // A denial has purged this skater, which is the correct result and no failure of the list.
-        if (!hasErrorKind(error, 'denied')) throw error;
-      }
-    });
+  return async (dispatch, getState, { services }) => {
+    const { seenUntil } = getLastVisit(getState(), skaterId);
+    const summaryBefore = getState().coach.summaries[skaterId];
+    try {
+      const summary = await dispatch(
+        requestSkaterData(skaterId, () => services.skaterSummaries.fetchSummary(skaterId, seenUntil)),
+      );
+      // A visit during the request has stored a newer summary.
+      if (getState().coach.summaries[skaterId] !== summaryBefore) return;
+      await dispatch(storeSummary(skaterId, { ...summary, fetchedAt: Date.now() }));
+    } catch (error) {
+      // A denial has purged this skater, which is the correct result and no failure of the list.
+      if (!hasErrorKind(error, 'denied')) throw error;
+    }
+  };
 }
 
 /** Refreshes the summary of each linked skater whose copy is older than `maxAgeMs`. */
@@ -78,16 +78,15 @@ export function visitSkater(skaterId: string): AppThunk {
 
 /** Rebuilds the list's summary from the log in memory, which costs no reads. */
 export function summarizeLoadedLog(skaterId: string): AppThunk {
-  return (dispatch, getState, session) =>
-    session.runExclusive(`summary/${skaterId}`, () => {
-      const state = getState();
-      const summary = {
-        lastRunThrough: selectRunThroughs(state, skaterId)[0],
-        lastDrill: selectDrills(state, skaterId)[0],
-        recentScores: selectScores(state, skaterId).slice(0, RECENT_SCORE_COUNT),
-        newEntryCount: 0,
-        fetchedAt: Date.now(),
-      };
-      return dispatch(storeSummary(skaterId, summary));
-    });
+  return (dispatch, getState) => {
+    const state = getState();
+    const summary = {
+      lastRunThrough: selectRunThroughs(state, skaterId)[0],
+      lastDrill: selectDrills(state, skaterId)[0],
+      recentScores: selectScores(state, skaterId).slice(0, RECENT_SCORE_COUNT),
+      newEntryCount: 0,
+      fetchedAt: Date.now(),
+    };
+    return dispatch(storeSummary(skaterId, summary));
+  };
 }
