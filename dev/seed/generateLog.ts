@@ -37,6 +37,8 @@ export interface LogRecipe {
   seed: number;
   /** The records are spread evenly over this many days up to now. */
   dayCount: number;
+  /** The number of most recent days without a record. */
+  idleDayCount?: number;
   runThroughCount: number;
   scoreCount?: number;
   drillCount?: number;
@@ -110,7 +112,8 @@ export function generateLog(recipe: LogRecipe): GeneratedLog {
     id: string,
     progress: number,
   ): Pick<Drill, 'id' | 'skaterId' | 'date' | 'createdAt' | 'updatedAt'> {
-    const createdAt = Math.round(now - (1 - progress) * dayCount * millisecondsInDay);
+    const ageInDays = (1 - progress) * dayCount + progress * (recipe.idleDayCount ?? 0);
+    const createdAt = Math.round(now - ageInDays * millisecondsInDay);
     return { id, skaterId: skater.id, date: toLocalDate(createdAt), createdAt, updatedAt: createdAt };
   }
 
