@@ -1,0 +1,57 @@
+import { getTestEmail, TEST_PASSWORD } from '../../dev/testLogins';
+import { createUniqueName, seedCoach, seedSkater } from '../../test/support/accounts';
+import { defineCapture } from './defineCapture';
+
+defineCapture('sign-up and empty states', async ({ openPhone, captureScreen }) => {
+  const username = createUniqueName('new');
+  const phone = await openPhone();
+  await phone.getButton('Sign in').waitFor();
+  await captureScreen(phone, 'auth-welcome');
+  await phone.submitCredentials(username);
+  await phone.page.getByRole('alert').waitFor();
+  await captureScreen(phone, 'auth-sign-in-error');
+  await phone.tapControl('Reset password');
+  await phone.tapControl('Send link');
+  await captureScreen(phone, 'auth-reset');
+  await phone.tapControl('Back');
+  await phone.tapControl('Create account');
+  await phone.getField('Email').fill(getTestEmail(username));
+  await phone.submitText('Password', 'short');
+  await captureScreen(phone, 'auth-create-account');
+  await phone.submitText('Password', TEST_PASSWORD);
+  await phone.tapControl('Skater', 'radio');
+  await phone.getField('Display name').fill('Mia Lund');
+  await phone.getField('Username').fill(username);
+  await captureScreen(phone, 'auth-profile');
+  await phone.tapControl('Continue');
+
+  for (const tab of ['Programs', 'Log', 'Drills', 'Account', 'Season', 'Elements']) {
+    await phone.openTab(tab);
+    await captureScreen(phone, `empty-${tab.toLowerCase()}`);
+  }
+});
+
+defineCapture('a coach without skaters', async ({ openPhone, captureScreen }) => {
+  const phone = await openPhone(await seedCoach());
+  await captureScreen(phone, 'empty-skaters');
+  await phone.openTab('Invitations');
+  await captureScreen(phone, 'empty-invitations');
+  await phone.openTab('Account');
+  await captureScreen(phone, 'account-coach');
+});
+
+defineCapture('loading and failure', async ({ openPhone, captureScreen }) => {
+  const phone = await openPhone();
+  await phone.page.route(/:batchGet/, (route) => route.abort());
+  await phone.submitCredentials((await seedSkater()).username);
+  await phone.getButton('Sign out').waitFor();
+  await captureScreen(phone, 'state-account-failed');
+
+  await phone.page.unrouteAll();
+  await phone.page.route(/:runQuery/, () => {});
+  await phone.tapControl('Retry');
+  await phone.openTab('Programs');
+  await captureScreen(phone, 'state-loading');
+  await phone.tapControl('Go offline');
+  await captureScreen(phone, 'state-needs-connection');
+});
