@@ -19,12 +19,11 @@ async function openWithPermission(openPhone) {
   return { skater, coachPhone, phone };
 }
 
-async function deleteAccount(phone) {
+async function submitDeletion(phone) {
   await phone.openTab('Account');
   await phone.tapControl('Delete account');
   await phone.getField('Password').fill(TEST_PASSWORD);
   await phone.tapControl('Delete my account');
-  await expect(phone.getButton('Sign in')).toBeVisible();
 }
 
 test('acceptance check 10: a score sends a notification without a number', async ({ openPhone }) => {
@@ -125,16 +124,24 @@ test('deleting a skater’s account purges both phones', async ({ openPhone }) =
   const { skater, coachPhone, phone } = await openWithPermission(openPhone);
   await coachPhone.openSkater(skater);
   await expect(coachPhone.getByText('1 new entry')).toBeVisible();
-  await deleteAccount(phone);
+  await submitDeletion(phone);
   for (const device of [phone, coachPhone])
     await expect.poll(() => device.readStorage()).not.toContain(skater.id);
+});
+
+test('a deletion whose response was lost finishes on Retry', async ({ openPhone }) => {
+  const phone = await openPhone(await seedSkater());
+  await phone.page.route(/deleteAccount/, (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await submitDeletion(phone);
+  await phone.tapControl('Retry');
+  await expect(phone.getButton('Sign in')).toBeVisible();
 });
 
 test('a deleted coach’s score stays in the season without the name', async ({ openPhone }) => {
   const { skater, coachPhone, phone } = await openWithPermission(openPhone);
   await scoreRunThrough(coachPhone, skater);
   await coachPhone.restartApp();
-  await deleteAccount(coachPhone);
+  await submitDeletion(coachPhone);
   await phone.openTab('Season');
   await expect(phone.getButton(/^Score 27\.03/)).toContainText('Former coach');
 });

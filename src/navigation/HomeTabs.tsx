@@ -27,7 +27,7 @@ export function HomeTabs({ navigation }: ScreenProps<'Home'>): ReactNode {
     () =>
       notifications.onOpen((message) => {
         if (message.userId === userId && message.scoreId)
-          navigation.push('ScoreDetail', { skaterId: userId, id: message.scoreId });
+          navigation.navigate('ScoreDetail', { skaterId: userId, id: message.scoreId });
       }),
     [navigation, notifications, userId],
   );

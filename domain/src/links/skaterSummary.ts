@@ -4,7 +4,7 @@ import { type Drill, drillSchema } from '../schemas/drill';
 import { type RunThrough, runThroughSchema } from '../schemas/runThrough';
 import { scoreSchema } from '../schemas/score';
 
-export const RECENT_SCORE_COUNT = 8;
+export const RECENT_SCORE_COUNT = 7;
 
 /** What a coach's list shows for one skater. Its size does not depend on the skater's history. */
 export const skaterSummarySchema = z.object({

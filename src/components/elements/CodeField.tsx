@@ -47,10 +47,12 @@ export function CodeField({
 }: PropsWithChildren<CodeFieldProps>): ReactNode {
   const [isFocused, setIsFocused] = useState(false);
   const [wasSubmitted, setWasSubmitted] = useState(false);
+  const [typedText, setTypedText] = useState('');
 
   const parsed = parseElementCode(text, options);
-  const suggestions =
-    wasSubmitted && parsed.status === 'valid' ? [] : suggestElements(text, options, MAX_SUGGESTION_COUNT);
+  // A code that was chosen instead of typed needs no completion.
+  const isChosen = parsed.status === 'valid' && (wasSubmitted || text !== typedText);
+  const suggestions = isChosen ? [] : suggestElements(text, options, MAX_SUGGESTION_COUNT);
   const itemCount = splitElementList(text).length;
   // Text that has suggestions may be unfinished, so it is called unknown only after a submit.
   const isFinal =
@@ -66,6 +68,7 @@ export function CodeField({
   function changeText(nextText: string): void {
     if (nextText.includes('\n')) return submitText(nextText);
     setWasSubmitted(false);
+    setTypedText(nextText);
     onChangeText(nextText);
   }
 

@@ -18,6 +18,7 @@ export function MarkDetailSheet({ index, mark, onChange, onClose }: MarkDetailSh
     <Sheet
       overline={joinDetails([`Element ${index + 1}`, mark.result && RESULT_LABELS[mark.result]])}
       title={formatCode(mark.code)}
+      hasFieldAtEnd
       onClose={onClose}
     >
       <ChipGroup title="Edge">

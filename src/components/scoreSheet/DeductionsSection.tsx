@@ -72,7 +72,7 @@ export function DeductionsSection({
         )}
       </RowCard>
       {isAdding && (
-        <Sheet title="Add deduction" onClose={() => setIsAdding(false)}>
+        <Sheet title="Add deduction" hasFieldAtEnd onClose={() => setIsAdding(false)}>
           <DeductionForm
             category={findCategory(draft.category)}
             reasons={unusedReasons}

@@ -1,7 +1,7 @@
 import type { Score, ScoreMetric } from '@edgemark/domain';
 import type { ReactNode } from 'react';
 
-import { SCORE_KIND_LABELS } from '../../constants/labels';
+import { SCORE_KIND_LABELS, SEGMENT_LABELS } from '../../constants/labels';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { formatDate } from '../../lib/format/dates';
 import { formatPoints } from '../../lib/format/numbers';
@@ -16,7 +16,10 @@ export function ScoreRow({ score, metric = 'total' }: { score: Score; metric?: S
   return (
     <ListRow
       title={getScoreTitle(score)}
-      subtitle={joinDetails([SCORE_KIND_LABELS[kind], kind === 'practice' && formatCoachName(coachName)])}
+      subtitle={joinDetails([
+        SEGMENT_LABELS[score.segment],
+        kind === 'practice' ? formatCoachName(coachName) : SCORE_KIND_LABELS[kind],
+      ])}
       accessibilityLabel={joinDetails([`Score ${points}`, getScoreTitle(score), formatDate(date)])}
       leading={<DateTile date={date} isCompetition={kind === 'competition'} />}
       trailing={

@@ -66,19 +66,17 @@ export function SeasonScores({ skaterId, season, onRefresh }: SeasonSectionProps
 
   const coachOptions = useMemo(() => listCoachOptions(seasonScores), [seasonScores]);
   const coach = coachOptions.some(({ value }) => value === selectedCoach) ? selectedCoach : ALL_COACHES;
-  const seriesList = useMemo(
-    () =>
-      groupScoreSeries(
-        seasonScores.filter(({ coachId }) => coach === ALL_COACHES || String(coachId) === coach),
-      ),
+  const scores = useMemo(
+    () => seasonScores.filter(({ coachId }) => coach === ALL_COACHES || String(coachId) === coach),
     [seasonScores, coach],
   );
+  const seriesList = useMemo(() => groupScoreSeries(scores), [scores]);
   const series = seriesList.find(({ key }) => key === seriesKey) ?? seriesList[0];
 
   return (
     <ListBody
       isGrouped
-      items={series?.scores ?? []}
+      items={scores}
       getKey={({ id }) => id}
       renderItem={(score) => <ScoreRow score={score} metric={metric} />}
       onRefresh={onRefresh}

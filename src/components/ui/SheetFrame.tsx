@@ -2,6 +2,7 @@ import BottomSheet, {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
   BottomSheetScrollView,
+  type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
 import { BlurView } from 'expo-blur';
 import {
@@ -26,7 +27,13 @@ import { CircleButton } from './CircleButton';
 export const CLOSE_DURATION_MS = 200;
 const OPEN_ANIMATION = { duration: 260 };
 
-export type SheetProps = PropsWithChildren<{ title: string; overline?: string; onClose: () => void }>;
+export type SheetProps = PropsWithChildren<{
+  title: string;
+  overline?: string;
+  /** Scrolls to the end when the keyboard opens, which keeps a field there and its button in view. */
+  hasFieldAtEnd?: boolean;
+  onClose: () => void;
+}>;
 
 export interface SheetFrameHandle {
   animateOut(): void;
@@ -51,6 +58,7 @@ function Backdrop(backdropProps: BottomSheetBackdropProps): ReactNode {
 export function SheetFrame({
   title,
   overline,
+  hasFieldAtEnd = false,
   onClose,
   children,
   ref,
@@ -58,7 +66,14 @@ export function SheetFrame({
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheet>(null);
+  const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
   const [isClosing, setIsClosing] = useState(false);
+
+  useEffect(() => {
+    if (!hasFieldAtEnd) return undefined;
+    const subscription = Keyboard.addListener('keyboardDidShow', () => scrollRef.current?.scrollToEnd());
+    return () => subscription.remove();
+  }, [hasFieldAtEnd]);
 
   useImperativeHandle(
     ref,
@@ -107,7 +122,7 @@ export function SheetFrame({
         backgroundStyle={{ backgroundColor: palette.background, borderRadius: 30 }}
         onClose={isClosing ? undefined : onClose}
       >
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled" bounces={false}>
+        <BottomSheetScrollView ref={scrollRef} keyboardShouldPersistTaps="handled" bounces={false}>
           <BrandSurface className="rounded-t-[28px] pb-7">
             <View className="mt-2 h-1 w-10 self-center rounded-full bg-onBrand opacity-60" />
             <View className="flex-row items-center py-2.5 pl-5 pr-2">

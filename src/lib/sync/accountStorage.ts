@@ -4,6 +4,8 @@ import { ServiceError } from '../errors';
 import type { KeyValueStorage } from '../services';
 import { decodeRow, encodeRow, readRow } from './storedRow';
 
+const READ_BATCH_SIZE = 250;
+
 /** Sign-out removes `cache` and keeps the other areas for the account's next sign-in. */
 const STORAGE_AREAS = ['cache', 'queue', 'drafts', 'preferences'] as const;
 
@@ -36,6 +38,18 @@ function throwStorageError(cause: unknown): never {
   throw new ServiceError('storage', `AsyncStorage failed: ${String(cause)}`, { cause });
 }
 
+/** On iOS and Android, `multiGet` removes duplicate keys in quadratic time. */
+async function readInBatches(
+  storage: KeyValueStorage,
+  keys: string[],
+): ReturnType<KeyValueStorage['multiGet']> {
+  const batches = [];
+  for (let offset = 0; offset < keys.length; offset += READ_BATCH_SIZE) {
+    batches.push(await storage.multiGet(keys.slice(offset, offset + READ_BATCH_SIZE)));
+  }
+  return batches.flat();
+}
+
 export function createAccountStorage(storage: KeyValueStorage, userId: string): AccountStorage {
   const accountPrefix = `edgemark/accounts/${userId}/`;
 
@@ -51,8 +65,7 @@ export function createAccountStorage(storage: KeyValueStorage, userId: string): 
     readRow: (key, schema) => readRow(storage, accountPrefix + key, schema).catch(throwStorageError),
 
     async readRows<Value>(prefix: StorageKey, schema: z.ZodType<Value>) {
-      const keys = await findKeys([prefix]);
-      const rows = keys.length > 0 ? await storage.multiGet(keys).catch(throwStorageError) : [];
+      const rows = await readInBatches(storage, await findKeys([prefix])).catch(throwStorageError);
       const result: StoredRows<Value> = { values: {}, invalidRowCount: 0 };
       for (const [key, text] of rows) {
         const value = decodeRow(text, schema);

@@ -15,7 +15,13 @@ import {
 } from '../../components/ui';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { deleteAccount, DELETION_STEPS, type DeletionStep } from '../../store/account/signOut';
+import { isConnectionError } from '../../lib/errors';
+import {
+  confirmPassword,
+  deleteAccount,
+  DELETION_STEPS,
+  type DeletionStep,
+} from '../../store/account/signOut';
 
 const DELETED_ITEMS: Record<Role, string[]> = {
   skater: [
@@ -40,7 +46,15 @@ export function DeleteAccountScreen(): ReactNode {
   const role = useAppSelector((state) => state.account.profile?.role);
   const [password, setPassword] = useState('');
   const [step, setStep] = useState<DeletionStep>('password');
-  const deletion = useAsyncAction(() => dispatch(deleteAccount(password, setStep)));
+  const deletion = useAsyncAction(async (previousError: unknown) => {
+    // After a lost response the account may be gone, and its password could not be checked again.
+    const isResuming = step === 'server' && isConnectionError(previousError);
+    if (!isResuming) {
+      setStep('password');
+      await dispatch(confirmPassword(password));
+    }
+    await dispatch(deleteAccount(setStep));
+  });
   const deletedItems = [...(role ? DELETED_ITEMS[role] : []), 'Your sign-in and username'];
 
   return (
@@ -60,7 +74,7 @@ export function DeleteAccountScreen(): ReactNode {
             error={deletion.error}
             isDisabled={password === ''}
             isLoading={deletion.isRunning}
-            onPress={deletion.run}
+            onPress={() => deletion.run(deletion.error)}
           />
         </>
       }

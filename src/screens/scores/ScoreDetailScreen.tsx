@@ -62,7 +62,7 @@ export function ScoreDetailScreen({ navigation, route }: ScreenProps<'ScoreDetai
   const score = useAppSelector((state) => selectRecord(state, 'scores', route.params));
   const share = useAsyncAction(sharing.shareText);
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
-  if (!score) return <UncachedScoreScreen skaterId={skaterId} />;
+  if (!score) return <UncachedScoreScreen key={id} skaterId={skaterId} />;
 
   const isOwner = userId === skaterId;
   const isAuthor = userId === score.coachId;

@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createTestDrill, createTestRunThrough, createTestScore } from '../../../test/support/records';
 import { pressControl, renderApp, runAndSettle } from '../../../test/support/renderApp';
+import { selectSeasonStatistics } from '../../store/logs/seasonSelectors';
 
 beforeEach(async () => {
   await renderApp({
@@ -11,6 +12,7 @@ beforeEach(async () => {
           results: [
             ['2A', 'fall', { note: 'Rushed' }],
             ['2A', 'clean'],
+            ['LSp4', 'clean'],
           ],
         }),
       ],
@@ -55,6 +57,13 @@ describe('SeasonScreen elements', () => {
 
   it('shows the rate in drills beside the rate in programs', () => {
     expect(screen.getByText('50% in programs · 70% in drills')).toBeVisible();
+  });
+
+  it('does not recompute the season when another element is chosen', async () => {
+    selectSeasonStatistics.resetRecomputations();
+    await pressControl('Element: 2A');
+    await pressControl('LSp', 'radio');
+    expect(selectSeasonStatistics.recomputations()).toBe(0);
   });
 
   it("opens ElementDetailScreen with the element's notes", async () => {

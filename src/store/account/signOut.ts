@@ -20,10 +20,13 @@ export function signOut(): AppThunk {
   return endSession(['cache/']);
 }
 
-export function deleteAccount(password: string, onStep: (step: DeletionStep) => void): AppThunk {
+export function confirmPassword(password: string): AppThunk {
+  return runOnline(({ auth }) => auth.reauthenticate(password));
+}
+
+/** Requires a recent `confirmPassword`. */
+export function deleteAccount(onStep: (step: DeletionStep) => void): AppThunk {
   return async (dispatch) => {
-    onStep('password');
-    await dispatch(runOnline(({ auth }) => auth.reauthenticate(password)));
     onStep('server');
     await dispatch(runOnline(({ users }) => users.deleteAccount()));
     onStep('phone');
