@@ -31,7 +31,7 @@ export async function runProcess(command: string, args: string[], options?: Proc
   if (exitCode !== 0) throw new Error(`${command} ${args.join(' ')} exited with code ${exitCode}`);
 }
 
-export async function stopProcess(child: ChildProcess): Promise<void> {
+async function stopProcess(child: ChildProcess): Promise<void> {
   if (!hasExited(child)) child.kill('SIGINT');
   await waitForExit(child);
 }

@@ -17,7 +17,7 @@ export const programNameSchema = z.string().min(1).max(MAX_PROGRAM_NAME_LENGTH);
 export const plannedElementSchema = z.object({ code: elementCodeSchema, isSecondHalf: z.boolean() });
 export type PlannedElement = z.infer<typeof plannedElementSchema>;
 
-export const programElementSchema = plannedElementSchema.extend({ id: elementIdSchema });
+const programElementSchema = plannedElementSchema.extend({ id: elementIdSchema });
 export type ProgramElement = z.infer<typeof programElementSchema>;
 
 export const programSchema = z.object({

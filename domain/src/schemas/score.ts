@@ -58,7 +58,7 @@ export type ElementResult = z.infer<typeof elementResultSchema>;
 const scoreElementSchema = sheetElementSchema.extend(elementResultSchema.shape);
 export type ScoreElement = z.infer<typeof scoreElementSchema>;
 
-export const sheetComponentSchema = z.object({ name: z.string(), mark: z.number(), factor: z.number() });
+const sheetComponentSchema = z.object({ name: z.string(), mark: z.number(), factor: z.number() });
 export type SheetComponent = z.infer<typeof sheetComponentSchema>;
 
 const componentScoreSchema = sheetComponentSchema.extend({ value: z.number() });

@@ -25,7 +25,7 @@ const KINDS_BY_CODE: Record<string, ErrorKind> = {
 
 const callableRefusalSchema = z.object({ details: z.object({ reason: z.string() }) });
 
-export function toServiceError(error: unknown): ServiceError {
+function toServiceError(error: unknown): ServiceError {
   if (error instanceof ServiceError) return error;
   if (!(error instanceof FirebaseError)) return new ServiceError('rejected', String(error), { cause: error });
 
