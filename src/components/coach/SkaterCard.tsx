@@ -11,7 +11,7 @@ import { joinDetails } from '../../lib/format/skating';
 import type { LinkedSkater } from '../../store/coach/coachSelectors';
 import { Sparkline } from '../charts/Sparkline';
 import { MarkStrip } from '../log/MarkStrip';
-import { AppText, Avatar, Badge, Divider, Icon, PressableCard } from '../ui';
+import { AppText, Avatar, Badge, Divider, Icon, PressableCard, TextColumn } from '../ui';
 
 function LatestActivity({
   summary: { lastRunThrough, recentScores },
@@ -68,10 +68,10 @@ export const SkaterCard = memo(function SkaterCard({
       <View className="flex-row items-center gap-3">
         <Avatar displayName={skaterName} username={skaterUsername} />
         <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
-          <View className="min-w-24 flex-1">
+          <TextColumn minWidth={96}>
             <AppText variant="label">{skaterName}</AppText>
             <AppText variant="caption">{caption}</AppText>
-          </View>
+          </TextColumn>
           {newLabel ? <Badge label={newLabel} /> : null}
         </View>
         <Icon name="chevron-forward" size={18} />

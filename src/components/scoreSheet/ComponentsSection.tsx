@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { formatPoints } from '../../lib/format/numbers';
-import { AppText, Card, DecimalField, Section, Touchable } from '../ui';
+import { AppText, Card, DecimalField, Section, TextColumn, Touchable } from '../ui';
 import { ComponentKeys } from './ComponentKeys';
 import type { SheetSectionProps, StepSectionProps } from './sheetSection';
 import { StepList } from './StepList';
@@ -21,11 +21,11 @@ function ComponentSummary({
   value: number | undefined;
 }): ReactNode {
   return (
-    <View className="min-h-12 flex-row items-center gap-2">
-      <View className="flex-1">
+    <View className="min-h-12 flex-row flex-wrap content-center items-center gap-x-2">
+      <TextColumn>
         <AppText variant="label">{component.name}</AppText>
         <AppText variant="caption">{describeComponent(component)}</AppText>
-      </View>
+      </TextColumn>
       {value === undefined ? (
         <AppText variant="caption">{component.markText ? 'Needs a factor' : 'Needs a mark'}</AppText>
       ) : (

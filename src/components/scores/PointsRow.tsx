@@ -18,7 +18,10 @@ export function PointsRow({
   children,
 }: PropsWithChildren<PointsRowProps>): ReactNode {
   return (
-    <View accessible className="min-h-11 flex-row flex-wrap items-center justify-end gap-x-3 py-2">
+    <View
+      accessible
+      className="min-h-11 flex-row flex-wrap content-center items-center justify-end gap-x-3 py-2"
+    >
       <AppText weight={isEmphasized ? 'bold' : 'regular'} className="max-w-full grow">
         {label}
       </AppText>

@@ -7,20 +7,25 @@ import { formatPoints } from '../../lib/format/numbers';
 import { formatFactors, formatProtocolCode } from '../../lib/format/scoreText';
 import { ElementTitle } from '../elements/ElementTitle';
 import { ElementValue } from '../elements/ElementValue';
-import { AppText, CardTitle, RowCard } from '../ui';
+import { AppText, CardTitle, RowCard, TextColumn } from '../ui';
 import { GoeBadge } from './GoeBadge';
 import { PointsRow } from './PointsRow';
 
 function ProtocolRow({ element }: { element: ScoreElement }): ReactNode {
   const { baseValue, bonus, noValueReason } = element;
   return (
-    <View accessible className="min-h-11 flex-row flex-wrap items-center justify-end gap-x-2 py-2">
-      <View className="min-w-20 flex-1 flex-row">
-        <ElementTitle
-          code={formatProtocolCode(element)}
-          caption={noValueReason ?? (bonus ? `Bonus ${formatPoints(bonus)}` : undefined)}
-        />
-      </View>
+    <View
+      accessible
+      className="min-h-11 flex-row flex-wrap content-center items-center justify-end gap-x-2 py-2"
+    >
+      <TextColumn>
+        <View className="flex-row">
+          <ElementTitle
+            code={formatProtocolCode(element)}
+            caption={noValueReason ?? (bonus ? `Bonus ${formatPoints(bonus)}` : undefined)}
+          />
+        </View>
+      </TextColumn>
       {baseValue !== null && (
         <>
           <AppText color="muted" isNumeric>

@@ -59,7 +59,7 @@ export function WeeklyRateCard({
     <Card>
       <View>
         <AppText variant="overline">Clean rate by week</AppText>
-        <View className="-mb-2 -mt-1 min-h-12 flex-row flex-wrap items-center justify-between gap-x-2">
+        <View className="-mb-2 -mt-1 min-h-12 flex-row flex-wrap content-center items-center justify-between gap-x-2">
           {heading}
           {getRateChange(element) > 0 && <Badge tone="success" icon="trending-up" label="Improving" />}
         </View>

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText, type TextColor } from './AppText';
 import { Icon } from './Icon';
+import { TextColumn } from './TextColumn';
 import { Touchable } from './Touchable';
 
-const MIN_TITLE_WIDTH = 80;
 const ROW_CLASSES = 'min-h-14 flex-row items-center gap-3 py-2.5';
 
 interface ListRowProps {
@@ -29,17 +29,16 @@ export function ListRow({
   onPress,
   accessibilityLabel = title,
 }: ListRowProps): ReactNode {
-  const { fontScale } = useWindowDimensions();
   const content = (
     <>
       {leading}
       <View className="flex-1 flex-row flex-wrap items-center gap-x-3">
-        <View className="flex-1" style={{ minWidth: MIN_TITLE_WIDTH * Math.min(fontScale, 2) }}>
+        <TextColumn>
           <AppText weight="semibold" color={titleColor}>
             {title}
           </AppText>
           {subtitle ? <AppText variant="caption">{subtitle}</AppText> : null}
-        </View>
+        </TextColumn>
         {trailing}
       </View>
     </>

@@ -15,7 +15,9 @@ export function TabHeader({
         <AppText role="heading" variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}>
           {title}
         </AppText>
-        <AppText variant="caption">{subtitle}</AppText>
+        <AppText variant="caption" maxFontSizeMultiplier={1.4}>
+          {subtitle}
+        </AppText>
       </View>
       {children}
     </View>

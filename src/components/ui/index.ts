@@ -39,6 +39,7 @@ export * from './StatRow';
 export * from './SubmitFooter';
 export * from './SwitchRow';
 export * from './TabHeader';
+export * from './TextColumn';
 export * from './TextField';
 export * from './ThemeRoot';
 export * from './TotalFooter';
