@@ -3,7 +3,6 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 
 import { adminFirestore } from '../emulators/admin';
-import { runWithoutTriggers } from '../emulators/runWithoutTriggers';
 import { TEST_LOGINS } from '../testLogins';
 import { generateLog, type LogRecipe } from './generateLog';
 import { PROGRAM_PLANS } from './programPlans';
@@ -91,5 +90,5 @@ export async function seedClub(usernameSuffix = ''): Promise<SeededAccounts> {
 /** Seeds only an empty emulator, so that a developer's changes survive a restart. */
 export async function seedDevData(): Promise<void> {
   const users = await adminFirestore.collection('users').limit(1).get();
-  if (users.empty) await runWithoutTriggers(seedClub);
+  if (users.empty) await seedClub();
 }
