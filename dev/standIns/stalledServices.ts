@@ -40,6 +40,6 @@ export function createStalledServices(): FirebaseServices {
       unblockCoach: stallRequest,
     },
     skaterSummaries: { fetchSummary: stallRequest },
-    scores: { saveScore: stallRequest, deleteScore: stallRequest, watchChanges: ignoreListener },
+    scores: { saveScore: stallRequest, deleteScore: stallRequest, watchLatestScore: ignoreListener },
   };
 }

@@ -10,14 +10,15 @@ import { collection, limit, orderBy, query } from 'firebase/firestore';
 
 import type { Unsubscribe } from '../services';
 import type { FirebaseClients } from './clients';
+import { parseDocuments } from './parseDocuments';
 import { callFunction } from './requests';
 
 export interface ScoreService {
   saveScore(request: ScoreRequest): Promise<Score>;
   /** Resolves to the tombstone. */
   deleteScore(key: ScoreKey): Promise<LogDocument<'scores'>>;
-  /** Calls `listener` once connected, and whenever a score is created, corrected or deleted. */
-  watchChanges(skaterId: string, listener: () => void): Unsubscribe;
+  /** Reports the score or tombstone that was written last, once connected and after every write. */
+  watchLatestScore(skaterId: string, listener: (document: LogDocument<'scores'>) => void): Unsubscribe;
 }
 
 export function createScoreService({ functions, realtime }: FirebaseClients): ScoreService {
@@ -25,12 +26,11 @@ export function createScoreService({ functions, realtime }: FirebaseClients): Sc
     saveScore: async (request) => scoreSchema.parse(await callFunction(functions, 'saveScore', request)),
     deleteScore: async ({ id, skaterId }) =>
       LOG_DOCUMENT_SCHEMAS.scores.parse(await callFunction(functions, 'deleteScore', { id, skaterId })),
-    // Every write raises `syncedAt`, so watching the newest document observes them all.
-    watchChanges: (skaterId, listener) =>
+    watchLatestScore: (skaterId, listener) =>
       realtime.watchQuery(
         (instance) =>
           query(collection(instance, 'users', skaterId, 'scores'), orderBy('syncedAt', 'desc'), limit(1)),
-        listener,
+        (docs) => parseDocuments(docs, LOG_DOCUMENT_SCHEMAS.scores).forEach(listener),
       ),
   };
 }

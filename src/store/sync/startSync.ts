@@ -1,3 +1,5 @@
+import { isNewerVersion } from '@edgemark/domain';
+
 import type { Unsubscribe } from '../../lib/services';
 import { selectProfile } from '../account/accountSelectors';
 import type { AppThunk } from '../createAccountStore';
@@ -5,6 +7,16 @@ import { watchLinks } from '../links/linkSync';
 import { pullCollection } from '../logs/pullLog';
 import { runSyncTask, syncAccount } from './syncAccount';
 import { connectionChanged } from './syncSlice';
+
+/** Pulls instead of caching the reported score, because earlier ones may have been written since the last pull. */
+function watchScores(): AppThunk<Unsubscribe> {
+  return (dispatch, getState, { services, user }) =>
+    services.scores.watchLatestScore(user.id, (document) => {
+      const cached = getState().logs[user.id]?.scores.documents[document.id];
+      if (isNewerVersion(document, cached))
+        void dispatch(runSyncTask(pullCollection({ skaterId: user.id, collection: 'scores' })));
+    });
+}
 
 /** Syncs now, on reconnect and on foreground, and starts the account's listeners. Requires a loaded profile. */
 export function startSync(): AppThunk<Unsubscribe> {
@@ -20,11 +32,7 @@ export function startSync(): AppThunk<Unsubscribe> {
       dispatch(watchLinks()),
     ];
 
-    const { id, role } = selectProfile(getState());
-    if (role === 'skater') {
-      const pullScores = runSyncTask(pullCollection({ skaterId: id, collection: 'scores' }));
-      subscriptions.push(services.scores.watchChanges(id, () => void dispatch(pullScores)));
-    }
+    if (selectProfile(getState()).role === 'skater') subscriptions.push(dispatch(watchScores()));
 
     void dispatch(syncAccount());
     return () => subscriptions.forEach((unsubscribe) => unsubscribe());

@@ -4,6 +4,7 @@ import { selectProfile } from '../account/accountSelectors';
 import { profileNotFound } from '../account/accountSlice';
 import { cacheProfile } from '../account/profile';
 import type { AppThunk } from '../createAccountStore';
+import { selectHasLoadedLinks } from '../links/linkSelectors';
 import { refreshLinks } from '../links/linkSync';
 import { pullLog } from '../logs/pullLog';
 import { flushWriteQueue } from './flushWriteQueue';
@@ -43,9 +44,11 @@ export function syncAccount(): AppThunk {
     // A sign-out during the upload has detached the token, which must not be registered again.
     if (isClosed()) return;
     const isSkater = selectProfile(getState()).role === 'skater';
+    // A listener keeps the links current, but only a request renews a coach's `confirmedAt`.
+    const needsLinks = !isSkater || !selectHasLoadedLinks(getState());
     await Promise.all([
       dispatch(refreshProfile()),
-      dispatch(refreshLinks()),
+      needsLinks && dispatch(refreshLinks()),
       isSkater && dispatch(pullLog(user.id)),
       services.push.registerToken(user.id),
     ]);
