@@ -69,7 +69,7 @@ export const PROGRAM_PLANS = {
 
 /** The probability of a clean attempt at the start and at the end of the generated period. */
 const CLEAN_RATES: Record<string, [number, number]> = {
-  '3Lz+3T': [0.38, 0.38],
+  '3Lz+3T': [0.55, 0.25],
   '2A': [0.35, 0.97],
   '3F': [0.5, 0.68],
   '3Lo': [0.55, 0.8],

@@ -59,6 +59,37 @@ defineCapture('long names, 200 scores and 100 tries', async ({ openPhone, captur
   await captureScreen(coachPhone, 'long-score-sheet');
 });
 
+defineCapture('a coach with 25 skaters', async ({ openPhone, captureScreen }) => {
+  const coach = await seedCoach();
+  const plans = Object.values(PROGRAM_PLANS);
+  for (let index = 0; index < 25; index += 1) {
+    const skater = await seedSkater(`Skater ${index + 1}`);
+    await seedLink(coach, skater, 'active');
+    await seedLog(
+      generateLog({
+        skater,
+        coach,
+        plans: [plans[index % plans.length]],
+        seed: index,
+        dayCount: 60,
+        idleDayCount: index,
+        runThroughCount: 4,
+        scoreCount: 1,
+      }),
+    );
+  }
+
+  const phone = await openPhone(coach);
+  await phone.getByText('25 linked · 7 with new entries').waitFor();
+  await captureScreen(phone, 'long-skater-list');
+  await phone.getField('Filter skaters').fill('nobody');
+  await captureScreen(phone, 'empty-filter');
+  await phone.getField('Filter skaters').fill('skater 19');
+  await phone.tapControl(/^Skater 19/);
+  await phone.tapControl('Score now: Libertango');
+  await captureScreen(phone, 'score-pairs');
+});
+
 defineCapture('charts with one point and with identical values', async ({ openPhone, captureScreen }) => {
   const skater = await seedSkater();
   await seedLog({

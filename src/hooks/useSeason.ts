@@ -1,14 +1,9 @@
-import { getSeasonOfDate, getToday, type SeasonStatistics } from '@edgemark/domain';
-import { useState, useSyncExternalStore } from 'react';
+import { getSeasonOfDate, type SeasonStatistics } from '@edgemark/domain';
+import { useState } from 'react';
 
 import { selectSeasons, selectSeasonStatistics } from '../store/logs/seasonSelectors';
 import { useAppSelector } from './storeHooks';
-import { useServices } from './useServices';
-
-/** Returns the local date, read again whenever the app returns to the foreground. */
-export function useToday(): string {
-  return useSyncExternalStore(useServices().lifecycle.onForeground, getToday);
-}
+import { useToday } from './useToday';
 
 export function useCurrentSeason(): string {
   return getSeasonOfDate(useToday());

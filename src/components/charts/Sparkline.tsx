@@ -1,4 +1,4 @@
-import { parseLocalDate, type Score } from '@edgemark/domain';
+import type { Score } from '@edgemark/domain';
 import type { ReactNode } from 'react';
 import Svg, { Polyline } from 'react-native-svg';
 
@@ -9,12 +9,12 @@ const WIDTH = 64;
 const HEIGHT = 28;
 const PADDING = 2;
 
-/** The totals of one series. Decorative: the latest total stands beside it. */
+/** The totals of one series, given newest first. Decorative: the latest total stands beside it. */
 export function Sparkline({ scores }: { scores: Score[] }): ReactNode {
   const { accent } = usePalette();
   if (scores.length < 2) return null;
 
-  const values = scores.map(({ date, total }) => ({ x: parseLocalDate(date).getTime(), y: total }));
+  const values = scores.map(({ total }, index) => ({ x: -index, y: total }));
   const scaleX = createLinearScale(getExtent(values.map(({ x }) => x)), [PADDING, WIDTH - PADDING]);
   const scaleY = createLinearScale(getExtent(values.map(({ y }) => y)), [HEIGHT - PADDING, PADDING]);
   return (

@@ -9,7 +9,8 @@ import {
   selectHasLoadedLinks,
   selectPendingInvitations,
 } from '../../store/links/linkSelectors';
-import { ListRow, RowCard, Section, Skeleton, TintedIcon } from '../ui';
+import { LoadingFallback } from '../sync/LoadingFallback';
+import { ListRow, RowCard, Section, TintedIcon } from '../ui';
 import { EndLinkSheet } from './EndLinkSheet';
 import { InvitationCard } from './InvitationCard';
 import { PersonRow } from './PersonRow';
@@ -53,7 +54,7 @@ export function SkaterLinks({ onAccepted }: { onAccepted: () => void }): ReactNo
             ))}
           </RowCard>
         ) : (
-          <Skeleton cardCount={1} />
+          <LoadingFallback />
         )}
       </Section>
       {endingLink && <EndLinkSheet link={endingLink} onClose={() => setEndingLink(undefined)} />}

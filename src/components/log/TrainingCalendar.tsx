@@ -5,7 +5,7 @@ import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
-import { useToday } from '../../hooks/useSeason';
+import { useToday } from '../../hooks/useToday';
 import { formatCount } from '../../lib/format/numbers';
 import { AppText, Button, Card, DayCell, type DaySelection, MonthCalendar, WeekdayHeader } from '../ui';
 

@@ -51,7 +51,6 @@ export function DecimalField({ range, ...fieldProps }: DecimalFieldProps): React
     <TextField
       keyboardType="decimal-pad"
       maxLength={10}
-      selectTextOnFocus
       errorMessage={getDecimalError(value, range)}
       trailing={minusKey}
       {...fieldProps}

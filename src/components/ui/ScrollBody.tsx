@@ -19,14 +19,21 @@ export function useContentStyle(gap = CARD_GAP): ViewStyle {
   };
 }
 
+interface ScrollBodyProps {
+  ref?: Ref<KeyboardAwareScrollViewRef>;
+  /** The height of a control below a field that must stay above the keyboard too. */
+  fieldActionHeight?: number;
+}
+
 export function ScrollBody({
   children,
   ref,
-}: PropsWithChildren<{ ref?: Ref<KeyboardAwareScrollViewRef> }>): ReactNode {
+  fieldActionHeight = 0,
+}: PropsWithChildren<ScrollBodyProps>): ReactNode {
   return (
     <KeyboardAwareScrollView
       ref={ref}
-      bottomOffset={FOCUSED_FIELD_OFFSET}
+      bottomOffset={FOCUSED_FIELD_OFFSET + fieldActionHeight}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={useContentStyle()}
     >

@@ -88,7 +88,7 @@ function ScoreSheet({
         />
       }
     >
-      <ScrollBody ref={scrollRef}>
+      <ScrollBody ref={scrollRef} fieldActionHeight={56}>
         <TableSeasonNotice season={getScoreScope(draft).season} />
         <ElementsSection {...sectionProps} {...elementSteps} skaterFirstName={skaterFirstName} />
         <ComponentsSection {...sectionProps} {...componentSteps} />

@@ -35,7 +35,7 @@ function collectAccountData(): AppThunk<Promise<AccountData>> {
 
 export function exportData(type: ExportType, onProgress: ProgressListener): AppThunk {
   return async (dispatch, _getState, { services, isClosed }) => {
-    onProgress(0);
+    onProgress(COLLECTION_SHARE / 2);
     const data = await dispatch(collectAccountData());
     onProgress(COLLECTION_SHARE);
     const file = await buildExportFile(type, data, (ratio) =>
