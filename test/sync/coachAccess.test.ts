@@ -1,4 +1,4 @@
-import { openSkater, visitSkater } from '../../src/store/coach/refreshSkaters';
+import { openSkater, visitSkater } from '../../src/store/coach/visits';
 import { saveDraft } from '../../src/store/drafts/draftThunks';
 import { refreshLinks, replaceLink } from '../../src/store/links/linkSync';
 import { pullLog } from '../../src/store/logs/pullLog';

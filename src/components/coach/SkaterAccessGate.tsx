@@ -5,7 +5,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useIsLinkConfirmed } from '../../hooks/useIsLinkConfirmed';
 import { useIsOwner } from '../../hooks/useIsOwner';
-import { openSkater } from '../../store/coach/refreshSkaters';
+import { openSkater } from '../../store/coach/visits';
 import { selectSkaterLink } from '../../store/links/linkSelectors';
 import { syncAccount } from '../../store/sync/syncAccount';
 import { MessageScreen } from '../sync/MessageScreen';

@@ -21,7 +21,7 @@ import {
   deleteAccount,
   DELETION_STEPS,
   type DeletionStep,
-} from '../../store/account/signOut';
+} from '../../store/account/deleteAccount';
 
 const DELETED_ITEMS: Record<Role, string[]> = {
   skater: [

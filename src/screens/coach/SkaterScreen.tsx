@@ -13,7 +13,7 @@ import { useSeasonSelection } from '../../hooks/useSeason';
 import { useSyncOnFocus } from '../../hooks/useSyncOnFocus';
 import type { ScreenProps } from '../../lib/routes';
 import { getLastVisit } from '../../store/coach/coachSelectors';
-import { visitSkater } from '../../store/coach/refreshSkaters';
+import { visitSkater } from '../../store/coach/visits';
 import { applyLinkAction } from '../../store/links/linkActions';
 import { selectSkaterLink } from '../../store/links/linkSelectors';
 

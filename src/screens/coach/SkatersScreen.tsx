@@ -10,7 +10,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useSyncOnFocus } from '../../hooks/useSyncOnFocus';
 import { joinDetails } from '../../lib/format/skating';
 import { selectLinkedSkaters } from '../../store/coach/coachSelectors';
-import { refreshSummaries } from '../../store/coach/refreshSkaters';
+import { refreshSummaries } from '../../store/coach/summaries';
 import { selectHasLoadedLinks } from '../../store/links/linkSelectors';
 import { runSyncTask } from '../../store/sync/syncAccount';
 

@@ -2,7 +2,7 @@ import type { LogDocument, ScoreKey, ScoreRequest } from '@edgemark/domain';
 
 import type { Services } from '../../lib/services';
 import { requestSkaterData } from '../coach/purgeSkater';
-import { summarizeLoadedLog } from '../coach/refreshSkaters';
+import { summarizeLoadedLog } from '../coach/summaries';
 import type { AppThunk } from '../createAccountStore';
 import { cacheDocuments } from '../logs/logCacheThunks';
 import { runOnline } from '../sync/runOnline';
