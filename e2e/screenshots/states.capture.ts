@@ -1,5 +1,9 @@
+import { createTombstone } from '@edgemark/domain';
+
+import { seedLog } from '../../dev/seed/writers';
 import { getTestEmail, TEST_PASSWORD } from '../../dev/testLogins';
 import { createUniqueName, seedCoach, seedSkater } from '../../test/support/accounts';
+import { createTestScore } from '../../test/support/records';
 import { defineCapture } from './defineCapture';
 
 defineCapture('sign-up and empty states', async ({ openPhone, captureScreen }) => {
@@ -54,4 +58,27 @@ defineCapture('loading and failure', async ({ openPhone, captureScreen }) => {
   await captureScreen(phone, 'state-loading');
   await phone.tapControl('Go offline');
   await captureScreen(phone, 'state-needs-connection');
+});
+
+defineCapture('a deleted record and a render error', async ({ openPhone, captureScreen }) => {
+  const skater = await seedSkater();
+  const score = createTestScore({ skaterId: skater.id });
+  await seedLog({ scores: [score] });
+  const phone = await openPhone(skater);
+  await phone.openTab('Season');
+  await phone.tapControl(/^Open score/);
+  await seedLog({ scores: [createTombstone(score)] });
+  await phone.getButton('Go back').waitFor();
+  await captureScreen(phone, 'state-record-deleted');
+
+  await phone.tapControl('Go back');
+  await phone.openTab('Programs');
+  // The program editor calls `normalize` while it renders. Silencing the log keeps Expo's overlay closed.
+  await phone.page.evaluate(() => {
+    console.error = () => {};
+    delete String.prototype.normalize;
+  });
+  await phone.tapControl('Create');
+  await phone.getButton('Try again').waitFor();
+  await captureScreen(phone, 'state-render-error');
 });
