@@ -10,9 +10,9 @@ import { readCollection, seedPair } from '../support/accounts';
 import { createTestScoreRequest } from '../support/records';
 import { createFailingRequest } from '../support/services';
 
-async function createRecipient(profileChanges = { notifyScores: true }) {
+async function createRecipient(profileChanges = {}) {
   const { coach, skater } = await seedPair();
-  await adminFirestore.doc(`users/${skater.id}`).update(profileChanges);
+  await adminFirestore.doc(`users/${skater.id}`).update({ notifyUpdates: false, ...profileChanges });
   const [{ scores }, { clients }] = await Promise.all([coach, skater].map(signInClient));
   const deviceTokens = createDeviceTokenService(clients, 'ios');
   const storage = createMemoryStorage();
