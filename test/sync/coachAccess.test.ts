@@ -1,5 +1,7 @@
+import { signOut } from '../../src/store/account/signOut';
 import { openSkater, visitSkater } from '../../src/store/coach/visits';
 import { saveDraft } from '../../src/store/drafts/draftThunks';
+import { applyLinkAction } from '../../src/store/links/linkActions';
 import { refreshLinks, replaceLink } from '../../src/store/links/linkSync';
 import { pullLog } from '../../src/store/logs/pullLog';
 import { flushWriteQueue } from '../../src/store/sync/flushWriteQueue';
@@ -72,5 +74,16 @@ describe("a coach's queued drill", () => {
     services.log.saveCoachDrill = createFailingRequest('denied', 'link-inactive');
     await store.dispatch(flushWriteQueue());
     expect(store.getState().sync).toMatchObject({ queue: {}, purgedDrillCount: 1 });
+  });
+});
+
+describe('applyLinkAction before the links have loaded', () => {
+  it("keeps another skater's queued drill", async () => {
+    await store.dispatch(signOut());
+    const nextStore = await loadStore(services, COACH);
+    const invitation = createTestLink({ id: 'coach-1_skater-2', skaterId: 'skater-2', status: 'pending' });
+    services.links.applyAction = async () => invitation;
+    await nextStore.dispatch(applyLinkAction('invite', invitation));
+    expect(Object.keys(nextStore.getState().sync.queue)).toHaveLength(1);
   });
 });

@@ -1,7 +1,7 @@
 import { hasErrorKind } from '../../lib/errors';
 import { getAreaPrefixes } from '../../lib/sync/accountStorage';
 import type { AppThunk } from '../createAccountStore';
-import { selectOpenLinks, selectSkaterLink } from '../links/linkSelectors';
+import { selectSkaterLink } from '../links/linkSelectors';
 import { LINKS_KEY } from '../links/linksSlice';
 import { skaterPurged } from '../skaterPurged';
 
@@ -11,7 +11,8 @@ export function purgeSkater(skaterId: string): AppThunk {
     session.withStorage(async (storage) => {
       dispatch(skaterPurged({ skaterId }));
       await storage.removeRows(getAreaPrefixes(skaterId));
-      await storage.writeRows([[LINKS_KEY, selectOpenLinks(getState())]]);
+      const { openLinks } = getState().links;
+      if (openLinks) await storage.writeRows([[LINKS_KEY, openLinks]]);
     });
 }
 

@@ -2,7 +2,7 @@ import type { BlockedCoach, CoachLink, LinkAction, LinkKey, SearchResult } from 
 
 import type { AppThunk } from '../createAccountStore';
 import { runOnline } from '../sync/runOnline';
-import { selectOpenLinks } from './linkSelectors';
+import { selectHasLoadedLinks, selectOpenLinks } from './linkSelectors';
 import { replaceLink } from './linkSync';
 
 /** The state changes only after the server has confirmed `action`. */
@@ -15,7 +15,9 @@ export function applyLinkAction(action: LinkAction, key: LinkKey): AppThunk {
 
     const changedAtBefore = getChangedAt();
     const link = await dispatch(runOnline(({ links }) => links.applyAction(action, key)));
-    // If the listener has already reported this change or a later one, the response is not news.
+    // Without the other links, a list of only this one would purge every other skater.
+    if (!selectHasLoadedLinks(getState())) return;
+    // A different `changedAt` means that the listener has already applied this change or a later one.
     if (getChangedAt() === changedAtBefore) await dispatch(replaceLink(key, link));
   };
 }
