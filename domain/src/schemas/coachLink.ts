@@ -6,6 +6,9 @@ import { displayNameSchema, usernameSchema } from './profile';
 export const LINK_STATUSES = ['pending', 'active', 'declined', 'withdrawn', 'removed'] as const;
 export type LinkStatus = (typeof LINK_STATUSES)[number];
 
+/** The statuses of a link that has not ended. */
+export const OPEN_LINK_STATUSES: readonly LinkStatus[] = ['pending', 'active'];
+
 export const coachLinkSchema = z.object({
   id: z.string(),
   coachId: idSchema,

@@ -1,4 +1,4 @@
-import { toSearchKey, updateProfileRequestSchema } from '@edgemark/domain';
+import { OPEN_LINK_STATUSES, toSearchKey, updateProfileRequestSchema } from '@edgemark/domain';
 
 import { firestore } from '../common/admin';
 import { requireProfile } from '../common/authorization';
@@ -13,7 +13,7 @@ export const updateProfile = defineCallable(updateProfileRequestSchema, ({ displ
       firestore
         .collection('coachLinks')
         .where(`${profile.role}Id`, '==', uid)
-        .where('status', 'in', ['pending', 'active']),
+        .where('status', 'in', OPEN_LINK_STATUSES),
     );
 
     const changes = { displayName, searchName: toSearchKey(displayName) };

@@ -3,6 +3,7 @@ import {
   coachLinkSchema,
   type LinkAction,
   type LinkKey,
+  OPEN_LINK_STATUSES,
   type Profile,
   type SearchResult,
   searchResultSchema,
@@ -14,8 +15,6 @@ import type { Unsubscribe } from '../services';
 import type { FirebaseClients } from './clients';
 import { parseDocuments } from './parseDocuments';
 import { awaitResponse, callFunction } from './requests';
-
-const OPEN_STATUSES = ['pending', 'active'];
 
 /** A coach waits for this request before seeing a cached log, so it gets less time than others. */
 const CONFIRMATION_TIMEOUT_MS = 6_000;
@@ -50,7 +49,7 @@ export function createLinkService({ firestore, functions, realtime }: FirebaseCl
     const linksQuery = query(
       collection(firestore, 'coachLinks'),
       ...filters,
-      where('status', 'in', OPEN_STATUSES),
+      where('status', 'in', OPEN_LINK_STATUSES),
     );
     const { docs } = await awaitResponse(getDocs(linksQuery), timeoutMs);
     return parseDocuments(docs, coachLinkSchema);
@@ -73,7 +72,7 @@ export function createLinkService({ firestore, functions, realtime }: FirebaseCl
           realtimeSdk.query(
             realtimeSdk.collection(instance, 'coachLinks'),
             realtimeSdk.where(`${role}Id`, '==', id),
-            realtimeSdk.where('status', 'in', OPEN_STATUSES),
+            realtimeSdk.where('status', 'in', OPEN_LINK_STATUSES),
           ),
         (docs) => listener(parseDocuments(docs, coachLinkSchema)),
       ),

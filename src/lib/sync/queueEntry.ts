@@ -48,6 +48,11 @@ export const queueEntrySchema: z.ZodType<QueueEntry> = z.object({
   ]),
 });
 
+/** Returns undefined if there is no entry or it writes a setting. */
+export function getQueuedDocument(entry: QueueEntry | undefined): LogDocument | undefined {
+  return entry && 'document' in entry.write ? entry.write.document : undefined;
+}
+
 export function getDocumentKey(collection: string, document: { skaterId: string; id: string }): string {
   return `${document.skaterId}/${collection}/${document.id}`;
 }

@@ -1,7 +1,8 @@
-import { countMarks, MARK_RESULTS } from '@edgemark/domain';
+import { countMarks } from '@edgemark/domain';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
+import { MarkCountRow } from '../../components/log/MarkCountRow';
 import { MarkSummaryRow } from '../../components/log/MarkSummaryRow';
 import { ScoreRow } from '../../components/scores/ScoreRow';
 import { MissingRecordScreen } from '../../components/sync/MessageScreen';
@@ -18,9 +19,7 @@ import {
   RowCard,
   ScrollBody,
   StackHeader,
-  StatRow,
 } from '../../components/ui';
-import { RESULT_LABELS } from '../../constants/labels';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
 import { useIsOwner } from '../../hooks/useIsOwner';
 import { formatDate } from '../../lib/format/dates';
@@ -43,7 +42,6 @@ export function RunThroughDetailScreen({ navigation, route }: ScreenProps<'RunTh
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
   if (!runThrough) return <MissingRecordScreen recordName="run-through" />;
 
-  const counts = countMarks(runThrough.marks);
   return (
     <SignedInScreen
       header={
@@ -89,12 +87,7 @@ export function RunThroughDetailScreen({ navigation, route }: ScreenProps<'RunTh
             </>
           }
         >
-          <StatRow
-            stats={MARK_RESULTS.map((result) => ({
-              value: String(counts[result]),
-              label: RESULT_LABELS[result],
-            }))}
-          />
+          <MarkCountRow counts={countMarks(runThrough.marks)} />
         </BrandCard>
         {scores && (
           <RowCard>

@@ -5,11 +5,11 @@ import {
   type Frequency,
   getElementName,
   type GoeAverages,
-  MARK_RESULTS,
 } from '@edgemark/domain';
 import { type ReactNode, useMemo } from 'react';
 
 import { ResultBar } from '../../components/charts/ResultBar';
+import { MarkCountRow } from '../../components/log/MarkCountRow';
 import { ResultIcon } from '../../components/log/ResultIcon';
 import { WeeklyRateCard } from '../../components/season/WeeklyRateCard';
 import { SignedInScreen } from '../../components/sync/SignedInScreen';
@@ -117,12 +117,7 @@ export function ElementDetailScreen({ navigation, route }: ScreenProps<'ElementD
                 />
                 <Card>
                   <AppText variant="overline">Whole season</AppText>
-                  <StatRow
-                    stats={MARK_RESULTS.map((result) => ({
-                      label: RESULT_LABELS[result],
-                      value: String(element.counts[result]),
-                    }))}
-                  />
+                  <MarkCountRow counts={element.counts} />
                   <ResultBar counts={element.counts} />
                 </Card>
               </>

@@ -6,8 +6,8 @@ import { loadDrafts } from '../drafts/draftThunks';
 import { loadLinks } from '../links/linkSync';
 import { loadLog } from '../logs/logCacheThunks';
 import { loadQueue } from '../sync/queueStorage';
-import { accountLoadFailed, accountLoadStarted, profileNotFound, profileReceived } from './accountSlice';
-import { cacheProfile, PROFILE_KEY } from './profile';
+import { accountLoadFailed, accountLoadStarted, profileReceived } from './accountSlice';
+import { PROFILE_KEY, refreshProfile } from './profile';
 
 /** Loads the account from storage. It waits for the network only if no profile is cached. */
 export function loadAccount(): AppThunk {
@@ -23,14 +23,8 @@ export function loadAccount(): AppThunk {
       const cachedProfile = await session.withStorage((storage) =>
         storage.readRow(PROFILE_KEY, profileSchema),
       );
-      if (cachedProfile) {
-        dispatch(profileReceived(cachedProfile));
-        return;
-      }
-
-      const profile = await session.services.users.fetchProfile(session.user.id);
-      if (profile) await dispatch(cacheProfile(profile));
-      else dispatch(profileNotFound());
+      if (cachedProfile) dispatch(profileReceived(cachedProfile));
+      else await dispatch(refreshProfile());
     } catch {
       dispatch(accountLoadFailed());
     }

@@ -2,7 +2,7 @@ import type { CreateProfileRequest, Profile } from '@edgemark/domain';
 
 import type { AppThunk } from '../createAccountStore';
 import { runOnline } from '../sync/runOnline';
-import { profileReceived } from './accountSlice';
+import { profileNotFound, profileReceived } from './accountSlice';
 
 export const PROFILE_KEY = 'cache/profile';
 
@@ -11,6 +11,16 @@ export function cacheProfile(profile: Profile): AppThunk {
     session.withStorage(async (storage) => {
       await storage.writeRows([[PROFILE_KEY, profile]]);
       dispatch(profileReceived(profile));
+    });
+}
+
+export function refreshProfile(): AppThunk {
+  return (dispatch, _getState, session) =>
+    // The queue's lock keeps this read from overwriting a setting that is uploaded while it is in flight.
+    session.runExclusive('queue', async () => {
+      const profile = await session.services.users.fetchProfile(session.user.id);
+      if (profile) await dispatch(cacheProfile(profile));
+      else dispatch(profileNotFound());
     });
 }
 

@@ -1,4 +1,4 @@
-import { type CoachLink, getLinkId, type LinkKey } from '@edgemark/domain';
+import { type CoachLink, getLinkId, type LinkKey, OPEN_LINK_STATUSES } from '@edgemark/domain';
 
 import type { Unsubscribe } from '../../lib/services';
 import { selectProfile } from '../account/accountSelectors';
@@ -33,7 +33,7 @@ function replaceLinks(links: ConfirmedLink[]): AppThunk {
 export function replaceLink({ coachId, skaterId }: LinkKey, link: CoachLink | undefined): AppThunk {
   return (dispatch, getState) => {
     const otherLinks = selectOpenLinks(getState()).filter(({ id }) => id !== getLinkId(coachId, skaterId));
-    const isOpen = link?.status === 'pending' || link?.status === 'active';
+    const isOpen = link !== undefined && OPEN_LINK_STATUSES.includes(link.status);
     return dispatch(replaceLinks(isOpen ? [...otherLinks, confirmLink(link)] : otherLinks));
   };
 }

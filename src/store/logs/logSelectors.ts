@@ -11,7 +11,7 @@ import {
 import { createSelector } from '@reduxjs/toolkit';
 
 import type { CachedLog } from '../../lib/sync/logCache';
-import { getDocumentKey, type QueueEntry } from '../../lib/sync/queueEntry';
+import { getDocumentKey, getQueuedDocument, type QueueEntry } from '../../lib/sync/queueEntry';
 import type { RootState } from '../createAccountStore';
 
 type Documents<Name extends LogCollection> = Record<string, LogDocument<Name>>;
@@ -31,7 +31,7 @@ function resolveRecord<Name extends LogCollection>(
   cached: LogDocument<Name> | undefined,
   entry: QueueEntry | undefined,
 ): LogRecords[Name] | undefined {
-  const queued = entry && 'document' in entry.write ? entry.write.document : undefined;
+  const queued = getQueuedDocument(entry);
   const document = queued && isNewerVersion(queued, cached) ? queued : cached;
   // An entry's key names its collection, so `document` has the type of `Name`.
   return document && !isTombstone(document) ? (document as LogRecords[Name]) : undefined;

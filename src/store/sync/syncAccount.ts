@@ -1,24 +1,13 @@
 import { isConnectionError } from '../../lib/errors';
 import { getRetryDelayMs } from '../../lib/sync/backoff';
 import { selectProfile } from '../account/accountSelectors';
-import { profileNotFound } from '../account/accountSlice';
-import { cacheProfile } from '../account/profile';
+import { refreshProfile } from '../account/profile';
 import type { AppThunk } from '../createAccountStore';
 import { selectHasLoadedLinks } from '../links/linkSelectors';
 import { refreshLinks } from '../links/linkSync';
 import { pullLog } from '../logs/pullLog';
 import { flushWriteQueue } from './flushWriteQueue';
 import { syncFailed, syncSucceeded } from './syncSlice';
-
-function refreshProfile(): AppThunk {
-  return (dispatch, _getState, session) =>
-    // The queue's lock keeps this read from overwriting a setting that is uploaded while it is in flight.
-    session.runExclusive('queue', async () => {
-      const profile = await session.services.users.fetchProfile(session.user.id);
-      if (profile) await dispatch(cacheProfile(profile));
-      else dispatch(profileNotFound());
-    });
-}
 
 /** Runs `task` and never rejects: a failure is recorded and schedules `syncAccount` with backoff. */
 export function runSyncTask(task: AppThunk): AppThunk {

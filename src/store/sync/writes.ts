@@ -8,6 +8,7 @@ import {
 
 import {
   getDocumentKey,
+  getQueuedDocument,
   type QueuedCollection,
   type QueuedWrite,
   type QueueEntry,
@@ -29,8 +30,7 @@ function enqueueWrite(createWrite: (state: RootState) => QueuedWrite): AppThunk 
 function enqueueDocument(collection: QueuedCollection, document: LogDocument): AppThunk {
   return enqueueWrite((state) => {
     const cached = state.logs[document.skaterId]?.[collection].documents[document.id];
-    const queuedWrite = state.sync.queue[getDocumentKey(collection, document)]?.write;
-    const queued = queuedWrite && 'document' in queuedWrite ? queuedWrite.document : undefined;
+    const queued = getQueuedDocument(state.sync.queue[getDocumentKey(collection, document)]);
     const updatedAt = Math.max(getNextUpdatedAt(cached), getNextUpdatedAt(queued));
     return { collection, document: { ...document, updatedAt } };
   });
