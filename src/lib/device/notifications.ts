@@ -1,4 +1,4 @@
-// Only the production entry imports this file: importing notifee throws where its native module is missing.
+// Only an entry point may import this file: importing notifee throws where its native module is missing.
 import { type PushMessage, pushMessageSchema } from '@edgemark/domain';
 import notifee, {
   AndroidImportance,
