@@ -9,7 +9,7 @@ import { findCategory } from '../scoring/categories';
 import { computeComponentValue, computeElement, computeScore } from '../scoring/computeScore';
 import { allowsSecondHalf, getGoeRange, needsPrintedBaseValue } from '../scoring/elementQueries';
 import type { DraftComponent, DraftElement, ScoreDraft } from './scoreDraft';
-import { getScoreScope, SCORE_RANGES, type ScoreRequest } from './scoreRequest';
+import { getScoreScope, isEventNameMissing, SCORE_RANGES, type ScoreRequest } from './scoreRequest';
 
 export interface ElementEvaluation {
   element: DraftElement;
@@ -126,8 +126,8 @@ export function evaluateScoreDraft(draft: ScoreDraft): DraftEvaluation {
 
   const incompleteCount =
     elements.length - completePart.elements.length + components.length - completePart.components.length;
-  const hasEventName = draft.kind === 'practice' || completePart.eventName !== undefined;
-  const canSave = incompleteCount === 0 && elements.length > 0 && category !== null && hasEventName;
+  const canSave =
+    incompleteCount === 0 && elements.length > 0 && category !== null && !isEventNameMissing(draft);
   const officialTotal =
     entryMode === 'protocol' ? parseDecimal(officialTotalText, SCORE_RANGES.total).value : undefined;
 

@@ -86,6 +86,10 @@ export function getScoreScope({ date, discipline }: Pick<Score, 'date' | 'discip
   return { season: getSeasonOfDate(date), discipline };
 }
 
+export function isEventNameMissing({ kind, eventName }: Pick<Score, 'kind' | 'eventName'>): boolean {
+  return kind === 'competition' && !eventName?.trim();
+}
+
 export function buildScore(
   request: ScoreRequest,
   coach: Pick<Profile, 'id' | 'displayName'>,

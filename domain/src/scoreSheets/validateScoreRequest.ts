@@ -7,7 +7,13 @@ import type { SheetElement } from '../schemas/score';
 import { COMPONENT_NAMES, CUSTOM_CATEGORY_ID, listCategories } from '../scoring/categories';
 import { computeElement } from '../scoring/computeScore';
 import { getGoeRange, needsPrintedBaseValue } from '../scoring/elementQueries';
-import { COMPONENT_STEP, FIRST_COMPETITION_DATE, getScoreScope, type ScoreRequest } from './scoreRequest';
+import {
+  COMPONENT_STEP,
+  FIRST_COMPETITION_DATE,
+  getScoreScope,
+  isEventNameMissing,
+  type ScoreRequest,
+} from './scoreRequest';
 
 const MAX_UTC_OFFSET_MS = 14 * millisecondsInHour;
 
@@ -72,7 +78,7 @@ export function findScoreViolation(request: ScoreRequest, now: number): string |
   }
 
   if (request.kind === 'competition') {
-    if (!request.eventName?.trim()) return 'eventName is required for kind competition';
+    if (isEventNameMissing(request)) return 'eventName is required for kind competition';
     if (request.date < FIRST_COMPETITION_DATE)
       return `date must not be before ${FIRST_COMPETITION_DATE}, received ${request.date}`;
   }

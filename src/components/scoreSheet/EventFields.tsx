@@ -1,4 +1,9 @@
-import { FIRST_COMPETITION_DATE, MAX_EVENT_NAME_LENGTH, type ScoreDraft } from '@edgemark/domain';
+import {
+  FIRST_COMPETITION_DATE,
+  isEventNameMissing,
+  MAX_EVENT_NAME_LENGTH,
+  type ScoreDraft,
+} from '@edgemark/domain';
 import { type ReactNode, useState } from 'react';
 
 import { formatNamedDate } from '../../lib/format/dates';
@@ -25,7 +30,7 @@ export function EventFields({ draft, showsErrors, onChange }: EventFieldsProps):
           maxLength={MAX_EVENT_NAME_LENGTH}
           value={eventName}
           onChangeText={(text) => onChange({ eventName: text })}
-          errorMessage={showsErrors && eventName.trim() === '' ? 'Type the name of the event.' : undefined}
+          errorMessage={showsErrors && isEventNameMissing(draft) ? 'Type the name of the event.' : undefined}
         />
       )}
       {!runThroughId && (

@@ -1,4 +1,9 @@
-import { applyPreviousCategory, applyProgram, createEmptyScoreDraft } from '@edgemark/domain';
+import {
+  applyPreviousCategory,
+  applyProgram,
+  createEmptyScoreDraft,
+  isEventNameMissing,
+} from '@edgemark/domain';
 import { randomUUID } from 'expo-crypto';
 import { type ReactNode, useState } from 'react';
 
@@ -33,7 +38,7 @@ export function CompetitionSetupScreen({ navigation, route }: ScreenProps<'Compe
   const [programId, setProgramId] = useState(programs[0]?.id);
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const program = programs.find(({ id }) => id === programId);
-  const hasEventName = Boolean(draft.eventName?.trim());
+  const hasEventName = !isEventNameMissing(draft);
   const isProtocol = draft.entryMode === 'protocol';
   const guard = useLeaveGuard(hasEventName);
 

@@ -2,6 +2,7 @@ import {
   type CoachLink,
   evaluateScoreDraft,
   getScoreScope,
+  isEventNameMissing,
   MAX_SCORE_NOTE_LENGTH,
   type ScoreDraft,
   type ScoreRequest,
@@ -39,7 +40,7 @@ function getTotalCaption(draft: ScoreDraft, incompleteCount: number): string {
   if (draft.category === null) return 'Choose a category';
   if (draft.elements.length === 0) return 'Add the elements';
   if (incompleteCount > 0) return `Total so far · ${incompleteCount} to go`;
-  return draft.kind === 'competition' && !draft.eventName?.trim() ? 'Add the event name' : 'Total';
+  return isEventNameMissing(draft) ? 'Add the event name' : 'Total';
 }
 
 function ScoreSheet({
